@@ -1,0 +1,3 @@
+export function formatPairName({ base, quote }: { base: string; quote: string }): string {
+  return `${base}/${quote}`;
+}

@@ -1,0 +1,75 @@
+import type { SymbolInfo } from '@goldwick/market-data';
+
+type SearchEntry<Item> = { item: Item; base: string; pairName: string; coinName: string };
+
+/** Entries in their order for an empty query, which also orders matches of equal rank. */
+export type SymbolSearchIndex<Item> = SearchEntry<Item>[];
+
+type IndexOptions = {
+  /** Listed first, in this order; other coins follow alphabetically. */
+  popularCoins: readonly string[];
+  preferredQuotes: readonly string[];
+  findCoinName: (coin: string) => string | undefined;
+};
+
+const MATCHERS_BY_RANK: ((entry: SearchEntry<unknown>, query: string) => boolean)[] = [
+  (entry, query) => entry.pairName === query,
+  (entry, query) => entry.base === query,
+  (entry, query) => entry.coinName === query,
+  (entry, query) => entry.base.startsWith(query),
+  (entry, query) => entry.coinName.startsWith(query),
+  (entry, query) => entry.pairName.startsWith(query),
+  (entry, query) => entry.pairName.includes(query) || entry.coinName.includes(query),
+];
+
+/** Removes case, diacritics (a Turkish keyboard types İ), full-width forms and separators. */
+export function normalizeSearchText(text: string): string {
+  return removeSeparators(text.normalize('NFKD').replace(/[\u0300-\u036F]/g, ''));
+}
+
+function removeSeparators(text: string): string {
+  return text.toUpperCase().replace(/[\s/_:.$–-]/g, '');
+}
+
+function createRankLookup(values: readonly string[]): (value: string) => number {
+  const ranks = new Map(values.map((value, index) => [value, index]));
+  return value => ranks.get(value) ?? values.length;
+}
+
+export function buildSymbolSearchIndex<Item extends SymbolInfo>(
+  items: readonly Item[],
+  { popularCoins, preferredQuotes, findCoinName }: IndexOptions,
+): SymbolSearchIndex<Item> {
+  const getCoinRank = createRankLookup(popularCoins);
+  const getQuoteRank = createRankLookup(preferredQuotes);
+  const getAlphabeticalRank = createRankLookup([...new Set(items.map(item => item.base))].sort());
+  return items
+    .map(item => ({
+      item,
+      base: removeSeparators(item.base),
+      pairName: removeSeparators(item.base + item.quote),
+      coinName: removeSeparators(findCoinName(item.base) ?? ''),
+      coinRank: getCoinRank(item.base),
+      alphabeticalRank: getAlphabeticalRank(item.base),
+      quoteRank: getQuoteRank(item.quote),
+    }))
+    .sort(
+      (first, second) =>
+        first.coinRank - second.coinRank ||
+        first.alphabeticalRank - second.alphabeticalRank ||
+        first.quoteRank - second.quoteRank,
+    );
+}
+
+export function searchSymbols<Item>(index: SymbolSearchIndex<Item>, queryText: string): Item[] {
+  const query = normalizeSearchText(queryText);
+  if (query === '') {
+    return index.map(entry => entry.item);
+  }
+  const matchesByRank = MATCHERS_BY_RANK.map((): Item[] => []);
+  for (const entry of index) {
+    const rank = MATCHERS_BY_RANK.findIndex(isMatch => isMatch(entry, query));
+    matchesByRank[rank]?.push(entry.item);
+  }
+  return matchesByRank.flat();
+}

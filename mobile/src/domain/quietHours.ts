@@ -1,0 +1,49 @@
+import { addDays } from 'date-fns/addDays';
+import { z } from 'zod';
+import type { TimeInterval } from './refreshSchedule';
+
+const MINUTES_PER_DAY = 24 * 60;
+
+const minuteOfDaySchema = z.number().int().min(0).lt(MINUTES_PER_DAY);
+
+/** Minutes after local midnight. The interval crosses midnight when `endMinute` is the smaller. */
+export const quietHoursSchema = z
+  .object({ startMinute: minuteOfDaySchema, endMinute: minuteOfDaySchema })
+  .refine(({ startMinute, endMinute }) => startMinute !== endMinute, {
+    error: 'startMinute must differ from endMinute',
+  });
+export type QuietHours = z.infer<typeof quietHoursSchema>;
+
+function getLocalTime(day: Date, minuteOfDay: number): number {
+  return new Date(day).setHours(0, minuteOfDay, 0, 0);
+}
+
+/** Returns the intervals that end after `fromTime` and start within `dayCount` days of its date. */
+export function listQuietIntervals(
+  quietHours: QuietHours | null,
+  fromTime: number,
+  dayCount: number,
+): TimeInterval[] {
+  if (!quietHours) {
+    return [];
+  }
+  const endDayOffset = quietHours.endMinute < quietHours.startMinute ? 1 : 0;
+  const intervals: TimeInterval[] = [];
+  for (let dayOffset = -1; dayOffset <= dayCount; dayOffset += 1) {
+    const startTime = getLocalTime(addDays(fromTime, dayOffset), quietHours.startMinute);
+    const endTime = getLocalTime(addDays(fromTime, dayOffset + endDayOffset), quietHours.endMinute);
+    // A start inside the hour that DST skips can move past the end.
+    if (endTime > fromTime && endTime > startTime) {
+      intervals.push({ startTime, endTime });
+    }
+  }
+  return intervals;
+}
+
+/** Returns null when `time` is outside quiet hours. */
+export function findQuietInterval(
+  quietHours: QuietHours | null,
+  time: number,
+): TimeInterval | null {
+  return listQuietIntervals(quietHours, time, 0).find(({ startTime }) => startTime <= time) ?? null;
+}

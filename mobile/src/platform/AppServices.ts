@@ -1,0 +1,48 @@
+import type { ExchangeId, MarketSource } from '@goldwick/market-data';
+import type { ComponentType } from 'react';
+import type { BackendClient } from '../api/BackendClient';
+import type { ActivityMonitor } from './ActivityMonitor';
+import type { AdSlot } from './AdSlot';
+import type { BackButton } from './BackButton';
+import type { BackgroundRestrictions } from './BackgroundRestrictions';
+import type { Billing } from './Billing';
+import type { Device } from './Device';
+import type { DocumentPicker } from './DocumentPicker';
+import type { Haptics } from './Haptics';
+import type { KeyValueStorage } from './KeyValueStorage';
+import type { Links } from './Links';
+import type { Logger } from './Logger';
+import type { ArticleWebViewProps, LinearGradientProps } from './nativeViews';
+import type { Notifier } from './Notifier';
+import type { Overlay } from './Overlay';
+import type { PhotoPicker } from './PhotoPicker';
+import type { PushReceiver } from './PushReceiver';
+import type { Scheduler } from './Scheduler';
+import type { Sharer } from './Sharer';
+import type { WidgetHost } from './WidgetHost';
+
+/** Every capability outside the JS runtime. An entry point supplies it; null turns a feature off. */
+export type AppServices = {
+  storage: KeyValueStorage;
+  marketSources: Record<ExchangeId, MarketSource>;
+  backendClient: BackendClient | null;
+  notifier: Notifier;
+  widgetHost: WidgetHost;
+  scheduler: Scheduler;
+  backgroundRestrictions: BackgroundRestrictions;
+  overlay: Overlay;
+  haptics: Haptics;
+  photoPicker: PhotoPicker;
+  sharer: Sharer;
+  documentPicker: DocumentPicker;
+  device: Device;
+  activityMonitor: ActivityMonitor;
+  backButton: BackButton;
+  links: Links;
+  logger: Logger;
+  pushReceiver: PushReceiver | null;
+  billing: Billing | null;
+  AdSlot: AdSlot | null;
+  ArticleWebView: ComponentType<ArticleWebViewProps>;
+  LinearGradient: ComponentType<LinearGradientProps>;
+};
