@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useIsScreenFocused } from '../hooks/useIsVisible';
+import { TabBarEdgeContext } from './TabBarEdgeContext';
+
+type Props = { animation: 'slide' | 'fade'; onClose: () => void; children: ReactNode };
+
+/**
+ * Shown while mounted. A modal is a separate Android window, so it needs its own inset provider and
+ * gesture root, and must hide when a deep link opens another screen.
+ */
+export default function ModalWindow({ animation, onClose, children }: Props): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  const isScreenFocused = useIsScreenFocused();
+  return (
+    <Modal
+      visible={isScreenFocused}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? 'none' : animation}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.root}>
+        <SafeAreaProvider>
+          <TabBarEdgeContext value={null}>{children}</TabBarEdgeContext>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,38 @@
+import { EXCHANGE_NAMES, type PairRef } from '@goldwick/market-data';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
+import ThemedText from '../common/ThemedText';
+import CoinLogo from './CoinLogo';
+
+type Props = {
+  pair: PairRef;
+  /** Default: the exchange's name. */
+  subtitle?: string;
+};
+
+/** The left part of a pair's row: logo, name and subtitle. It takes the row's remaining width. */
+export default function PairLabel({
+  pair,
+  subtitle = EXCHANGE_NAMES[pair.exchange],
+}: Props): ReactElement {
+  return (
+    <View style={styles.label}>
+      <CoinLogo coin={pair.base} />
+      <View style={styles.texts}>
+        <ThemedText weight="bold" numberOfLines={2}>
+          {pair.base}
+          <ThemedText variant="bodySmall" color="textTertiary">{` /${pair.quote}`}</ThemedText>
+        </ThemedText>
+        <ThemedText variant="bodySmall" color="textSecondary" numberOfLines={1}>
+          {subtitle}
+        </ThemedText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: space.x2 },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,79 @@
+import type { ExchangeId, PairRef } from '@goldwick/market-data';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Moon from 'lucide-react-native/icons/moon';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+import { describeExchangeError } from '../../i18n/describeExchangeError';
+import { selectPriceStatus } from '../../store/core/selectPriceStatus';
+import { overrideQuietHours } from '../../store/core/sessionSlice';
+import NoticeBanner from '../common/NoticeBanner';
+import { useAppDispatch, useAppSelector, useFormatter } from '../hooks/storeHooks';
+import { useNow } from '../hooks/useNow';
+
+type Props = {
+  pairs: PairRef[];
+  onRetry: () => void;
+  /** Offered in place of a retry when `blockedExchange` is not available in the user's region. */
+  onChooseExchange?: (blockedExchange: ExchangeId) => void;
+};
+
+/** Says why the prices of `pairs` are paused, stale or missing. Renders nothing while they are live. */
+export default function PriceStatusBanner({
+  pairs,
+  onRetry,
+  onChooseExchange,
+}: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const formatter = useFormatter();
+  const now = useNow();
+  const status = useAppSelector(state => selectPriceStatus(state, pairs, now), shallowEqual);
+  const retryAction = { label: t('common.action.retry'), onPress: onRetry };
+
+  switch (status.kind) {
+    case 'live':
+      return null;
+    case 'paused':
+      return (
+        <NoticeBanner
+          icon={Moon}
+          tone="neutral"
+          message={t('common.priceStatus.paused', {
+            time: formatter.formatClockTime(status.pausedUntil),
+          })}
+          action={{
+            label: t('common.priceStatus.showLive'),
+            onPress: () => dispatch(overrideQuietHours()),
+          }}
+        />
+      );
+    case 'stale':
+      return (
+        <NoticeBanner
+          icon={CloudOff}
+          message={t('common.priceStatus.stale', {
+            exchanges: status.exchangeNames,
+            time: formatter.formatTimestamp(status.staleSince, now),
+          })}
+          action={retryAction}
+        />
+      );
+    case 'failed': {
+      const action =
+        onChooseExchange && status.errorKind === 'regionBlocked'
+          ? {
+              label: t('common.priceStatus.chooseExchange'),
+              onPress: () => onChooseExchange(status.exchange),
+            }
+          : retryAction;
+      return (
+        <NoticeBanner
+          icon={CloudOff}
+          message={describeExchangeError(t, status.exchange, status.errorKind)}
+          action={action}
+        />
+      );
+    }
+  }
+}

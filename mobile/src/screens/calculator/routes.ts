@@ -1,0 +1,3 @@
+import type { AreaScreens } from '../../config/routes';
+
+export const calculatorScreens: AreaScreens = {};

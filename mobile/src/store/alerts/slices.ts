@@ -1,0 +1,3 @@
+import { alertsSlice } from './alertsSlice';
+
+export const alertSlices = [alertsSlice] as const;

@@ -1,0 +1,1 @@
+export const chartSlices = [] as const;

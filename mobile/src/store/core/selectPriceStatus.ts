@@ -1,0 +1,45 @@
+import {
+  EXCHANGE_NAMES,
+  type ExchangeId,
+  type MarketSourceErrorKind,
+  type PairRef,
+} from '@goldwick/market-data';
+import { isPriceStale } from '../../domain/prices/staleness';
+import type { RootState } from '../types';
+import { selectPausedUntil, selectPriceState } from './selectors';
+
+export type PriceStatus =
+  | { kind: 'live' }
+  | { kind: 'paused'; pausedUntil: number }
+  | { kind: 'stale'; exchangeNames: string; staleSince: number }
+  | { kind: 'failed'; exchange: ExchangeId; errorKind: MarketSourceErrorKind };
+
+/** Returns the one most relevant reason why the prices of `pairs` are not live. */
+export function selectPriceStatus(state: RootState, pairs: PairRef[], now: number): PriceStatus {
+  const staleTickers = [];
+  for (const pair of pairs) {
+    const priceState = selectPriceState(state, pair);
+    const { failure } = state.exchangeStatus[pair.exchange];
+    const hasNoPrice = !priceState.ticker && !priceState.isUnavailable;
+    if (failure && (failure.kind === 'regionBlocked' || hasNoPrice)) {
+      return { kind: 'failed', exchange: pair.exchange, errorKind: failure.kind };
+    }
+    if (priceState.ticker && isPriceStale(priceState, now)) {
+      staleTickers.push(priceState.ticker);
+    }
+  }
+  const pausedUntil = selectPausedUntil(state, now);
+  if (pausedUntil !== null) {
+    return { kind: 'paused', pausedUntil };
+  }
+  if (staleTickers.length === 0) {
+    return { kind: 'live' };
+  }
+  return {
+    kind: 'stale',
+    exchangeNames: [...new Set(staleTickers.map(ticker => EXCHANGE_NAMES[ticker.exchange]))].join(
+      ', ',
+    ),
+    staleSince: Math.min(...staleTickers.map(ticker => ticker.updatedAt)),
+  };
+}

@@ -1,0 +1,1 @@
+export const listingSlices = [] as const;

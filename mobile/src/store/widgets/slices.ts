@@ -1,0 +1,1 @@
+export const widgetSlices = [] as const;

@@ -1,0 +1,3 @@
+import type { FeatureTasks } from '../core/FeatureTasks';
+
+export const bubbleTasks: FeatureTasks = {};

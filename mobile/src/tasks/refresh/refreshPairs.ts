@@ -1,0 +1,77 @@
+import {
+  EXCHANGE_IDS,
+  getPairId,
+  SECOND_MS,
+  type ExchangeId,
+  type PairRef,
+} from '@goldwick/market-data';
+import { recordTickerFailure, storeTickers } from '../../store/core/tickerActions';
+import type { AppThunk } from '../../store/types';
+import { evaluateAlerts } from '../alerts/evaluateAlerts';
+import { runIsolated } from '../core/runIsolated';
+import { callExchange, getErrorKind, RequestSkippedError } from './callExchange';
+import type { RefreshOptions } from './PriceRequest';
+
+/** Just under the 30 s polling interval, so that timer jitter does not skip a tick. */
+const FULL_LIST_MAX_AGE_MS = 29.5 * SECOND_MS;
+
+type PairRefreshOptions = RefreshOptions & { displayedPairs?: PairRef[] };
+
+function fetchAndStoreTickers(
+  exchange: ExchangeId,
+  pairs: PairRef[],
+  { displayedPairs = [], isManual }: PairRefreshOptions,
+): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const tickerOptions = {
+      maxFullListAgeMs: isManual ? 0 : FULL_LIST_MAX_AGE_MS,
+      displayedSymbols: displayedPairs
+        .filter(pair => pair.exchange === exchange)
+        .map(pair => pair.symbol),
+    };
+    try {
+      const result = await dispatch(
+        callExchange(exchange, source => source.fetchTickers(pairs, tickerOptions), { isManual }),
+      );
+      dispatch(storeTickers({ ...result, exchange, receivedAt: Date.now() }));
+    } catch (error) {
+      if (!(error instanceof RequestSkippedError)) {
+        dispatch(
+          recordTickerFailure({ exchange, kind: getErrorKind(error), failedAt: Date.now() }),
+        );
+      }
+    }
+  };
+}
+
+function refreshExchangePairs(
+  exchange: ExchangeId,
+  pairs: PairRef[],
+  options: PairRefreshOptions,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { taskCoordinator }) => {
+    if (pairs.length === 0) {
+      return;
+    }
+    await taskCoordinator.runSharedBatch(
+      pairs,
+      pair => `ticker:${getPairId(pair)}`,
+      newPairs => dispatch(fetchAndStoreTickers(exchange, newPairs, options)),
+    );
+    await dispatch(evaluateAlerts(pairs));
+  };
+}
+
+/** Fetches each exchange concurrently, and stores and evaluates each result as it arrives. */
+export function refreshPairs(
+  pairs: PairRef[],
+  options: PairRefreshOptions,
+): AppThunk<Promise<void>> {
+  const distinctPairs = [...new Map(pairs.map(pair => [getPairId(pair), pair])).values()];
+  return runIsolated(
+    EXCHANGE_IDS.map(exchange => {
+      const exchangePairs = distinctPairs.filter(pair => pair.exchange === exchange);
+      return refreshExchangePairs(exchange, exchangePairs, options);
+    }),
+  );
+}
