@@ -2,7 +2,8 @@ import { addDays } from 'date-fns/addDays';
 import { z } from 'zod';
 import type { TimeInterval } from './refreshSchedule';
 
-const MINUTES_PER_DAY = 24 * 60;
+export const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
 const minuteOfDaySchema = z.number().int().min(0).lt(MINUTES_PER_DAY);
 

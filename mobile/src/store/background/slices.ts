@@ -1,1 +1,4 @@
-export const backgroundSlices = [] as const;
+import { backgroundRunsSlice } from './backgroundRunsSlice';
+import { backgroundSessionSlice } from './backgroundSessionSlice';
+
+export const backgroundSlices = [backgroundRunsSlice, backgroundSessionSlice] as const;

@@ -1,0 +1,34 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Moon from 'lucide-react-native/icons/moon';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { shallowEqual } from 'react-redux';
+import {
+  selectBackgroundStatus,
+  type BackgroundStatus,
+} from '../../store/background/selectBackgroundStatus';
+import type { ColorToken } from '../../theme';
+import { useAppSelector } from '../hooks/storeHooks';
+import { useNow } from '../hooks/useNow';
+
+type StatusAppearance = { icon: LucideIcon; color: ColorToken };
+
+const STATUS_APPEARANCES: Record<BackgroundStatus['kind'], StatusAppearance> = {
+  idle: { icon: Clock, color: 'textSecondary' },
+  pending: { icon: Clock, color: 'textSecondary' },
+  checked: { icon: ShieldCheck, color: 'positive' },
+  paused: { icon: Moon, color: 'textSecondary' },
+  failing: { icon: CloudOff, color: 'statusWarning' },
+  missed: { icon: ShieldAlert, color: 'statusWarning' },
+};
+
+export function useBackgroundStatus(): StatusAppearance & {
+  status: BackgroundStatus;
+  now: number;
+} {
+  const now = useNow();
+  const status = useAppSelector(state => selectBackgroundStatus(state, now), shallowEqual);
+  return { ...STATUS_APPEARANCES[status.kind], status, now };
+}
