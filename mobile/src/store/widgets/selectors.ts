@@ -1,0 +1,28 @@
+import { getPairId, type PairRef, type Timeframe } from '@goldwick/market-data';
+import type { WidgetConfig } from '../../domain/widgetConfig';
+import type { RootState } from '../types';
+import type { WidgetCandleSeries } from './widgetCandlesSlice';
+
+export function selectWidgetConfigs(state: RootState): WidgetConfig[] {
+  return state.widgets.configs;
+}
+
+export function selectWidgetConfig(state: RootState, widgetId: number): WidgetConfig | undefined {
+  return state.widgets.configs.find(config => config.widgetId === widgetId);
+}
+
+/** The pairs whose prices the widget shows. */
+export function selectWidgetPairs(state: RootState, config: WidgetConfig): PairRef[] {
+  return config.style === 'topVolume' ? state.topVolume[config.exchange].pairs : config.pairs;
+}
+
+export function selectWidgetCandleSeries(
+  state: RootState,
+  pair: PairRef,
+  timeframe: Timeframe,
+): WidgetCandleSeries | undefined {
+  const pairId = getPairId(pair);
+  return state.widgetCandles.find(
+    series => series.pairId === pairId && series.timeframe === timeframe,
+  );
+}
