@@ -1,3 +1,4 @@
+import { alertProgressSlice } from './alertProgressSlice';
 import { alertsSlice } from './alertsSlice';
 
-export const alertSlices = [alertsSlice] as const;
+export const alertSlices = [alertsSlice, alertProgressSlice] as const;
