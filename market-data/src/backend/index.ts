@@ -1,1 +1,2 @@
+export * from '../listings/detectListings';
 export * from './responses';
