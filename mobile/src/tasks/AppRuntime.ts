@@ -30,6 +30,7 @@ function handleBackgroundEvent(event: BackgroundEvent): AppThunk<Promise<void>> 
       await dispatch(runBackgroundCycle(event.trigger));
     }
     await dispatch(runIsolated(FEATURES.map(feature => feature.handleBackgroundEvent?.(event))));
+    await dispatch(runIsolated(FEATURES.map(feature => feature.finishBackgroundEvent?.(event))));
     // With no activity resumed, the process may end as soon as the task does.
     await dispatch(writeCaches({ isThrottled: getState().session.resumedActivity !== null }));
   };

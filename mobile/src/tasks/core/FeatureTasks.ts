@@ -23,6 +23,8 @@ export type FeatureTasks = {
   finishCycle?(context: CycleContext): AppThunk<Promise<void>>;
   /** Runs for every event, quiet hours included; for `refresh`, after the cycle. */
   handleBackgroundEvent?(event: BackgroundEvent): AppThunk<Promise<void>>;
+  /** Runs after every `handleBackgroundEvent` has settled. */
+  finishBackgroundEvent?(event: BackgroundEvent): AppThunk<Promise<void>>;
   /** Runs each time one of the two activities is resumed. */
   handleAppResume?(): AppThunk<Promise<void>>;
 };
