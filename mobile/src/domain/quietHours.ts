@@ -12,11 +12,28 @@ export const quietHoursSchema = z
   .object({ startMinute: minuteOfDaySchema, endMinute: minuteOfDaySchema })
   .refine(({ startMinute, endMinute }) => startMinute !== endMinute, {
     error: 'startMinute must differ from endMinute',
+    path: ['endMinute'],
   });
 export type QuietHours = z.infer<typeof quietHoursSchema>;
 
+export const DEFAULT_QUIET_HOURS: QuietHours = {
+  startMinute: 23 * MINUTES_PER_HOUR,
+  endMinute: 7 * MINUTES_PER_HOUR,
+};
+
+function getMinuteOfDay(time: number): number {
+  const date = new Date(time);
+  return date.getHours() * MINUTES_PER_HOUR + date.getMinutes();
+}
+
+/** When DST skips `minuteOfDay`, returns the time at which the clock jumps past it. */
 function getLocalTime(day: Date, minuteOfDay: number): number {
-  return new Date(day).setHours(0, minuteOfDay, 0, 0);
+  const time = new Date(day).setHours(0, minuteOfDay, 0, 0);
+  if (getMinuteOfDay(time) === minuteOfDay) {
+    return time;
+  }
+  // `Date` resolves a skipped 02:30 to 03:30, and the jump is at 03:00.
+  return new Date(time).setMinutes(0);
 }
 
 /** Returns the intervals that end after `fromTime` and start within `dayCount` days of its date. */
@@ -33,7 +50,7 @@ export function listQuietIntervals(
   for (let dayOffset = -1; dayOffset <= dayCount; dayOffset += 1) {
     const startTime = getLocalTime(addDays(fromTime, dayOffset), quietHours.startMinute);
     const endTime = getLocalTime(addDays(fromTime, dayOffset + endDayOffset), quietHours.endMinute);
-    // A start inside the hour that DST skips can move past the end.
+    // An interval inside the hour that DST skips is empty.
     if (endTime > fromTime && endTime > startTime) {
       intervals.push({ startTime, endTime });
     }

@@ -10,8 +10,17 @@ export function getPeriodicIntervalMinutes(settings: RefreshSettings): number {
 }
 
 /** Android lets only an exact alarm restart the service at the end of quiet hours. */
-export function requiresExactAlarms(
-  settings: Pick<Settings, 'refreshMode' | 'quietHours'>,
-): boolean {
-  return settings.refreshMode === 'aggressive' && settings.quietHours !== null;
+export function requiresExactAlarms({ refreshMode, bubbleEnabled, quietHours }: Settings): boolean {
+  const runsService = refreshMode === 'aggressive' || bubbleEnabled;
+  return runsService && quietHours !== null;
+}
+
+/** True when a change combines quiet hours with aggressive mode, or adds them to the bubble. */
+export function shouldAskForExactAlarms(previous: Settings, next: Settings): boolean {
+  const hasNewCause = previous.quietHours === null || hasEnteredAggressiveMode(previous, next);
+  return hasNewCause && requiresExactAlarms(next);
+}
+
+export function hasEnteredAggressiveMode(previous: Settings, next: Settings): boolean {
+  return previous.refreshMode !== 'aggressive' && next.refreshMode === 'aggressive';
 }

@@ -1,3 +1,12 @@
 import type { AreaScreens } from '../../config/routes';
+import AboutScreen from './AboutScreen';
+import LicensesScreen from './LicensesScreen';
+import MoreScreen from './MoreScreen';
+import RemoveAdsScreen from './RemoveAdsScreen';
 
-export const settingsScreens: AreaScreens = {};
+export const settingsScreens: AreaScreens = {
+  About: AboutScreen,
+  Licenses: LicensesScreen,
+  More: MoreScreen,
+  RemoveAds: RemoveAdsScreen,
+};

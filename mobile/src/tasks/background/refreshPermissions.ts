@@ -1,4 +1,7 @@
-import { requiresExactAlarms } from '../../domain/background/refreshRules';
+import {
+  hasEnteredAggressiveMode,
+  shouldAskForExactAlarms,
+} from '../../domain/background/refreshRules';
 import type { Settings } from '../../domain/settings';
 import { setRestrictionStatus } from '../../store/background/backgroundSessionSlice';
 import type { AppThunk } from '../../store/types';
@@ -17,12 +20,11 @@ export function refreshRestrictionStatus(): AppThunk<Promise<void>> {
 export function requestRefreshPermissions(previousSettings: Settings): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     const { settings } = getState();
-    if (settings.refreshMode === 'aggressive' && previousSettings.refreshMode !== 'aggressive') {
+    if (hasEnteredAggressiveMode(previousSettings, settings)) {
       await dispatch(requestNotificationPermission());
     }
     return (
-      requiresExactAlarms(settings) &&
-      !requiresExactAlarms(previousSettings) &&
+      shouldAskForExactAlarms(previousSettings, settings) &&
       !getState().backgroundSession.restrictionStatus?.canScheduleExactAlarms
     );
   };

@@ -1,6 +1,7 @@
 import { getPeriodicIntervalMinutes } from '../../domain/background/refreshRules';
 import { listQuietIntervals } from '../../domain/quietHours';
 import type { RefreshSchedule } from '../../domain/refreshSchedule';
+import { selectActiveAlerts } from '../../store/alerts/selectors';
 import { setPublishedScheduleJson } from '../../store/background/backgroundSessionSlice';
 import { selectLocalization } from '../../store/core/selectors';
 import type { AppThunk, RootState } from '../../store/types';
@@ -17,7 +18,7 @@ export function selectScheduleFlags(state: RootState, features: FeatureTasks[]):
     mode: state.settings.refreshMode,
     intervalMinutes: getPeriodicIntervalMinutes(state.settings),
     hasBackgroundWork: features.some(feature => feature.selectHasBackgroundWork?.(state)),
-    hasActiveAlerts: state.alerts.some(alert => alert.state === 'active'),
+    hasActiveAlerts: selectActiveAlerts(state).length > 0,
     bubbleEnabled: state.settings.bubbleEnabled,
   };
 }
