@@ -108,11 +108,3 @@ export function buildVolumePaths(
   });
   return paths;
 }
-
-/** One horizontal segment from 0 to `width` at each of `yCoordinates`. */
-export function buildHorizontalLinesPath(yCoordinates: readonly number[], width: number): string {
-  return yCoordinates
-    .map(formatCoordinate)
-    .map(y => `M0 ${y}L${formatCoordinate(width)} ${y}`)
-    .join('');
-}

@@ -1,1 +1,4 @@
-export const chartSlices = [] as const;
+import { candlesSlice } from './candlesSlice';
+import { chartSettingsSlice } from './chartSettingsSlice';
+
+export const chartSlices = [candlesSlice, chartSettingsSlice] as const;
