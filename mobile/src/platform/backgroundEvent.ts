@@ -11,8 +11,8 @@ export const backgroundEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('bubbleTick') }),
   z.object({ type: z.literal('bubbleDismissed') }),
   z.object({ type: z.literal('pushReceived'), payload: z.unknown() }),
-  // Boot, app update, or a change of clock, time zone or locale.
-  z.object({ type: z.literal('systemChanged') }),
+  // Boot, app update, or a change of clock (`isClockSet`), time zone or locale.
+  z.object({ type: z.literal('systemChanged'), isClockSet: z.boolean().optional() }),
   // A widget was placed or resized, or the launcher requested an update.
   z.object({ type: z.literal('widgetsChanged') }),
   z.object({ type: z.literal('widgetsDeleted'), widgetIds: widgetIdsSchema }),
