@@ -22,3 +22,7 @@ export class MarketSourceError extends Error {
     this.retryAt = retryAt;
   }
 }
+
+export function hasErrorKind(error: unknown, kind: MarketSourceErrorKind): boolean {
+  return error instanceof MarketSourceError && error.kind === kind;
+}

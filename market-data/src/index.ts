@@ -1,5 +1,7 @@
 export * from './backend';
 export * from './candle';
+export { getCandleHistoryStartTime } from './candles/candleHistory';
+export * from './createMarketSource';
 export * from './dollarPairs';
 export * from './exchange';
 export * from './fiatCurrencies';

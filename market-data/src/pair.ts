@@ -25,6 +25,8 @@ export const pairSchema = pairRefSchema.extend({
   changeBasis: z.enum(['rolling24h', 'utcDay']),
   high24h: z.number().nullable(),
   low24h: z.number().nullable(),
+  /** True when `high24h` and `low24h` come from cached candles, and so may omit a recent extreme. */
+  isRangeApproximate: z.boolean().optional(),
   quoteVolume24h: z.number().nullable(),
   /** Local clock when the response arrived. */
   updatedAt: z.number(),

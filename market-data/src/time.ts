@@ -29,13 +29,22 @@ export function getCandleOpenTime(time: number, timeframe: Timeframe): number {
   return FIRST_MONDAY_TIME + Math.floor((time - FIRST_MONDAY_TIME) / durationMs) * durationMs;
 }
 
-/** Returns the exclusive end of the candle that opens at `openTime`. */
-export function getCandleCloseTime(openTime: number, timeframe: Timeframe): number {
+/** Returns the open time `candleCount` candles later, or earlier when the count is negative. */
+export function shiftCandleOpenTime(
+  openTime: number,
+  timeframe: Timeframe,
+  candleCount: number,
+): number {
   if (timeframe === '1M') {
     const date = new Date(openTime);
-    return Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + 1);
+    return Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + candleCount);
   }
-  return openTime + TIMEFRAME_DURATIONS_MS[timeframe];
+  return openTime + candleCount * TIMEFRAME_DURATIONS_MS[timeframe];
+}
+
+/** Returns the exclusive end of the candle that opens at `openTime`. */
+export function getCandleCloseTime(openTime: number, timeframe: Timeframe): number {
+  return shiftCandleOpenTime(openTime, timeframe, 1);
 }
 
 /** Also true when `startTime` is null, or after `now` because the clock was set back. */

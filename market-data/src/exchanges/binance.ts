@@ -1,0 +1,133 @@
+import { z } from 'zod';
+import { buildCandleRowSchema, OHLCV_COLUMNS } from '../candles/candleRows';
+import { ExchangeClient, type Failure, type RawResponse } from '../http/ExchangeClient';
+import {
+  computeChangePct,
+  countTickDecimals,
+  nameSchema,
+  numericFieldSchema,
+  parseDecimal,
+  parsePrice,
+  parseRows,
+  rowsSchema,
+  tickSizeSchema,
+} from '../http/wireValues';
+import {
+  buildTickerResponse,
+  type TickerFormat,
+  type TickerResponse,
+} from '../tickers/tickerResponse';
+import type { ExchangeApi, SymbolList } from './ExchangeApi';
+
+/** Invalid symbol, illegal character in a symbol, and a symbol that is not trading. */
+const UNKNOWN_SYMBOL_CODES = [-1121, -1100, -1220];
+const RATE_LIMIT_CODE = -1003;
+const FIREWALL_LIMIT_STATUS = 403;
+
+const errorSchema = z.object({ code: z.number() });
+const symbolListSchema = z.object({ symbols: rowsSchema });
+const priceFilterSchema = z.object({
+  filterType: z.literal('PRICE_FILTER'),
+  tickSize: tickSizeSchema,
+});
+const symbolRowSchema = z.object({
+  symbol: nameSchema,
+  baseAsset: nameSchema,
+  quoteAsset: nameSchema,
+  status: z.string(),
+  filters: rowsSchema,
+});
+const tickerRowSchema = z.object({
+  lastPrice: numericFieldSchema,
+  openPrice: numericFieldSchema,
+  highPrice: numericFieldSchema,
+  lowPrice: numericFieldSchema,
+  quoteVolume: numericFieldSchema,
+});
+const candleRowSchema = buildCandleRowSchema(OHLCV_COLUMNS);
+
+const TICKER_FORMAT: TickerFormat<z.infer<typeof tickerRowSchema>> = {
+  idField: 'symbol',
+  rowSchema: tickerRowSchema,
+  convertRow: row => ({
+    lastPrice: parsePrice(row.lastPrice),
+    change24hPct: computeChangePct(row.openPrice, row.lastPrice),
+    high24h: parsePrice(row.highPrice),
+    low24h: parsePrice(row.lowPrice),
+    quoteVolume24h: parseDecimal(row.quoteVolume),
+  }),
+};
+
+function classifyFailure({ status, json }: RawResponse): Failure | null {
+  const code = errorSchema.safeParse(json).data?.code ?? 0;
+  if (status === FIREWALL_LIMIT_STATUS || code === RATE_LIMIT_CODE) {
+    return { kind: 'rateLimited' };
+  }
+  return UNKNOWN_SYMBOL_CODES.includes(code) ? { kind: 'unknownSymbol' } : null;
+}
+
+function findPriceDecimals(filters: unknown[]): number | null {
+  for (const filter of filters) {
+    const result = priceFilterSchema.safeParse(filter);
+    if (result.success) {
+      return countTickDecimals(result.data.tickSize);
+    }
+  }
+  return null;
+}
+
+async function fetchSymbolList(client: ExchangeClient): Promise<SymbolList> {
+  const query = { permissions: 'SPOT', showPermissionSets: 'false', symbolStatus: 'TRADING' };
+  const { body } = await client.fetchJson('/api/v3/exchangeInfo', query, symbolListSchema);
+  const tradingSymbols = parseRows(body.symbols, symbolRowSchema).flatMap(row => {
+    const priceDecimals = findPriceDecimals(row.filters);
+    return row.status === 'TRADING' && priceDecimals !== null
+      ? [{ symbol: row.symbol, base: row.baseAsset, quote: row.quoteAsset, priceDecimals }]
+      : [];
+  });
+  return { tradingSymbols };
+}
+
+async function fetchTickers(client: ExchangeClient, symbols?: string[]): Promise<TickerResponse> {
+  // Without `symbolStatus`, a delisted symbol keeps returning its last price.
+  const query = {
+    symbols: symbols && JSON.stringify(symbols),
+    type: 'MINI',
+    symbolStatus: 'TRADING',
+  };
+  const response = await client.fetchJson('/api/v3/ticker/24hr', query, rowsSchema);
+  return buildTickerResponse(response.body, response, TICKER_FORMAT);
+}
+
+export function createBinanceApi(baseUrl = 'https://data-api.binance.vision'): ExchangeApi {
+  const client = new ExchangeClient(baseUrl, classifyFailure);
+  return {
+    client,
+    fetchSymbolList: () => fetchSymbolList(client),
+    tickers: {
+      maxBatchSize: 100,
+      maxSingleRequestCount: 12,
+      fetchSelected: symbols => fetchTickers(client, symbols),
+      fetchAll: () => fetchTickers(client),
+    },
+    candles: {
+      intervals: {
+        '1m': '1m',
+        '15m': '15m',
+        '30m': '30m',
+        '1h': '1h',
+        '4h': '4h',
+        '1d': '1d',
+        '1w': '1w',
+        '1M': '1M',
+      },
+      pageSize: 1000,
+      paging: 'count',
+      async fetchPage({ symbol, interval, limit, endTime, isLatest }) {
+        const query = { symbol, interval, limit, endTime: isLatest ? undefined : endTime - 1 };
+        const { body } = await client.fetchJson('/api/v3/klines', query, rowsSchema);
+        return parseRows(body, candleRowSchema);
+      },
+    },
+  };
+}

@@ -1,0 +1,193 @@
+import { z } from 'zod';
+import { buildCandleRowSchema } from '../candles/candleRows';
+import {
+  ExchangeClient,
+  type Failure,
+  type Query,
+  type RawResponse,
+  type ResponseTimes,
+} from '../http/ExchangeClient';
+import {
+  countTickDecimals,
+  nameSchema,
+  numericFieldSchema,
+  parseDecimal,
+  parsePrice,
+  parseRows,
+  rowsSchema,
+  tickSizeSchema,
+} from '../http/wireValues';
+import { MarketSourceError } from '../MarketSourceError';
+import {
+  buildTickerResponse,
+  type TickerFormat,
+  type TickerResponse,
+} from '../tickers/tickerResponse';
+import { MINUTE_MS, SECOND_MS } from '../time';
+import type { ExchangeApi, StatisticsFallback, SymbolList } from './ExchangeApi';
+
+const PRODUCTS_PATH = '/api/v3/brokerage/market/products';
+const ALL_PRODUCTS_QUERY = { product_type: 'SPOT' };
+const MAX_PRODUCT_PAGE_COUNT = 10;
+const COMMON_ASSET_NAMES = new Map([['CGLD', 'CELO']]);
+
+const errorSchema = z.object({ error: z.string(), message: z.string() });
+const productPageSchema = z.object({
+  products: rowsSchema,
+  pagination: z
+    .object({ has_next: z.boolean().nullish(), next_cursor: z.string().nullish() })
+    .nullish(),
+});
+const statusSchema = z.object({
+  status: z.string(),
+  trading_disabled: z.boolean().nullish(),
+  is_disabled: z.boolean().nullish(),
+  cancel_only: z.boolean().nullish(),
+  post_only: z.boolean().nullish(),
+  auction_mode: z.boolean().nullish(),
+});
+const symbolRowSchema = statusSchema.extend({
+  product_id: nameSchema,
+  base_currency_id: nameSchema,
+  quote_currency_id: nameSchema,
+  price_increment: tickSizeSchema,
+  alias: z.string().nullish(),
+});
+const tickerRowSchema = statusSchema.extend({
+  price: numericFieldSchema,
+  price_percentage_change_24h: numericFieldSchema,
+  high_24h: numericFieldSchema,
+  low_24h: numericFieldSchema,
+  approximate_quote_24h_volume: numericFieldSchema,
+});
+const candlePageSchema = z.object({ candles: rowsSchema });
+const candleRowSchema = buildCandleRowSchema(
+  { openTime: 'start', open: 'open', high: 'high', low: 'low', close: 'close', volume: 'volume' },
+  SECOND_MS,
+);
+
+/** Orders match in `limit_only` mode, and in none of the modes below. */
+function isTrading(row: z.infer<typeof statusSchema>): boolean {
+  const isRestricted =
+    row.trading_disabled || row.is_disabled || row.cancel_only || row.post_only || row.auction_mode;
+  return row.status === 'online' && !isRestricted;
+}
+
+const TICKER_FORMAT: TickerFormat<z.infer<typeof tickerRowSchema>> = {
+  idField: 'product_id',
+  rowSchema: tickerRowSchema,
+  convertRow(row) {
+    if (!isTrading(row)) {
+      return 'notTrading';
+    }
+    return {
+      lastPrice: parsePrice(row.price),
+      change24hPct: parseDecimal(String(row.price_percentage_change_24h).replace('%', '')),
+      high24h: parsePrice(row.high_24h),
+      low24h: parsePrice(row.low_24h),
+      quoteVolume24h: parseDecimal(row.approximate_quote_24h_volume),
+    };
+  },
+};
+
+const RANGE_FALLBACK: StatisticsFallback = {
+  maxCandleAgeMs: 5 * MINUTE_MS,
+  maxRequestsPerCall: 5,
+  isIncomplete: pair => pair.high24h === null || pair.low24h === null,
+  completePair: (pair, candles) => ({
+    ...pair,
+    high24h: Math.max(pair.lastPrice, ...candles.map(candle => candle.high)),
+    low24h: Math.min(pair.lastPrice, ...candles.map(candle => candle.low)),
+    isRangeApproximate: true,
+  }),
+};
+
+function classifyFailure({ json }: RawResponse): Failure | null {
+  const body = errorSchema.safeParse(json).data;
+  const isRejected = body?.error === 'NOT_FOUND' || body?.error === 'INVALID_ARGUMENT';
+  // Both codes also describe other faults, such as a removed route.
+  return isRejected && /product/i.test(body.message) ? { kind: 'unknownSymbol' } : null;
+}
+
+async function fetchProducts(
+  client: ExchangeClient,
+  query: Query,
+): Promise<ResponseTimes & { rows: unknown[] }> {
+  let rows: unknown[] = [];
+  let cursor: string | undefined;
+  for (let pageIndex = 0; pageIndex < MAX_PRODUCT_PAGE_COUNT; pageIndex += 1) {
+    const { body, ...times } = await client.fetchJson(
+      PRODUCTS_PATH,
+      { ...query, cursor },
+      productPageSchema,
+    );
+    rows = rows.concat(body.products);
+    if (!body.pagination?.has_next || !body.pagination.next_cursor) {
+      return { rows, ...times };
+    }
+    cursor = body.pagination.next_cursor;
+  }
+  throw new MarketSourceError(
+    'invalidResponse',
+    `${PRODUCTS_PATH} has more than ${MAX_PRODUCT_PAGE_COUNT} pages`,
+  );
+}
+
+async function fetchSymbolList(client: ExchangeClient): Promise<SymbolList> {
+  const { rows } = await fetchProducts(client, ALL_PRODUCTS_QUERY);
+  const tradingSymbols = parseRows(rows, symbolRowSchema)
+    .filter(isTrading)
+    .map(row => ({
+      symbol: row.product_id,
+      base: COMMON_ASSET_NAMES.get(row.base_currency_id) ?? row.base_currency_id,
+      quote: row.quote_currency_id,
+      priceDecimals: countTickDecimals(row.price_increment),
+      ...(row.alias ? { isAlias: true } : {}),
+    }));
+  return { tradingSymbols };
+}
+
+async function fetchTickers(client: ExchangeClient, query: Query): Promise<TickerResponse> {
+  const { rows, ...times } = await fetchProducts(client, query);
+  return buildTickerResponse(rows, times, TICKER_FORMAT);
+}
+
+export function createCoinbaseApi(baseUrl = 'https://api.coinbase.com'): ExchangeApi {
+  const client = new ExchangeClient(baseUrl, classifyFailure);
+  return {
+    client,
+    fetchSymbolList: () => fetchSymbolList(client),
+    tickers: {
+      maxBatchSize: 100,
+      maxSingleRequestCount: 8,
+      fetchSelected: symbols => fetchTickers(client, { product_ids: symbols }),
+      fetchAll: () => fetchTickers(client, ALL_PRODUCTS_QUERY),
+    },
+    candles: {
+      intervals: {
+        '1m': 'ONE_MINUTE',
+        '15m': 'FIFTEEN_MINUTE',
+        '30m': 'THIRTY_MINUTE',
+        '1h': 'ONE_HOUR',
+        '4h': 'FOUR_HOUR',
+        '1d': 'ONE_DAY',
+        '1w': null,
+        '1M': null,
+      },
+      // A range of 350 candles or more is refused.
+      pageSize: 300,
+      paging: 'timeRange',
+      async fetchPage({ symbol, interval, startTime, endTime }) {
+        const path = `${PRODUCTS_PATH}/${encodeURIComponent(symbol)}/candles`;
+        const query = {
+          granularity: interval,
+          start: startTime / SECOND_MS,
+          end: Math.floor((endTime - 1) / SECOND_MS),
+        };
+        const { body } = await client.fetchJson(path, query, candlePageSchema);
+        return parseRows(body.candles, candleRowSchema);
+      },
+    },
+    statisticsFallback: RANGE_FALLBACK,
+  };
+}

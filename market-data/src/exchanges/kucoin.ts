@@ -1,0 +1,149 @@
+import { z } from 'zod';
+import { buildCandleRowSchema } from '../candles/candleRows';
+import { ExchangeClient, type Failure, type RawResponse } from '../http/ExchangeClient';
+import {
+  countTickDecimals,
+  nameSchema,
+  numericFieldSchema,
+  parseDecimal,
+  parseFractionAsPct,
+  parsePrice,
+  parseRows,
+  rowsSchema,
+  tickSizeSchema,
+} from '../http/wireValues';
+import { buildTickerResponse, type TickerFormat } from '../tickers/tickerResponse';
+import { SECOND_MS } from '../time';
+import type { ExchangeApi, SymbolList } from './ExchangeApi';
+
+const SUCCESS_CODE = '200000';
+const RATE_LIMIT_CODE = '429000';
+const RATE_LIMIT_WINDOW_MS = 30 * SECOND_MS;
+
+const outcomeSchema = z.object({ code: z.string(), msg: z.string().catch('') });
+const dataSchema = z.object({ data: rowsSchema.nullable() });
+const statisticsSchema = z.object({ data: z.looseObject({}).nullable() });
+const allTickersSchema = z.object({ data: z.object({ ticker: rowsSchema }) });
+const symbolRowSchema = z.object({
+  symbol: nameSchema,
+  baseCurrency: nameSchema,
+  quoteCurrency: nameSchema,
+  priceIncrement: tickSizeSchema,
+  enableTrading: z.boolean(),
+  callauctionIsEnabled: z.boolean().nullish(),
+  tradingStartTime: numericFieldSchema,
+});
+const tickerRowSchema = z.object({
+  last: numericFieldSchema,
+  changeRate: numericFieldSchema,
+  high: numericFieldSchema,
+  low: numericFieldSchema,
+  volValue: numericFieldSchema,
+});
+const candleRowSchema = buildCandleRowSchema(
+  { openTime: 0, open: 1, close: 2, high: 3, low: 4, volume: 5 },
+  SECOND_MS,
+);
+
+const TICKER_FORMAT: TickerFormat<z.infer<typeof tickerRowSchema>> = {
+  idField: 'symbol',
+  rowSchema: tickerRowSchema,
+  convertRow(row) {
+    // KuCoin returns the success code with every figure null for an unknown symbol.
+    if (row.last === null && row.volValue === null) {
+      return 'notTrading';
+    }
+    return {
+      lastPrice: parsePrice(row.last),
+      change24hPct: parseFractionAsPct(row.changeRate),
+      high24h: parsePrice(row.high),
+      low24h: parsePrice(row.low),
+      quoteVolume24h: parseDecimal(row.volValue),
+    };
+  },
+};
+
+function classifyFailure({ json, getHeader }: RawResponse): Failure | null {
+  const outcome = outcomeSchema.safeParse(json).data;
+  if (!outcome || outcome.code === SUCCESS_CODE) {
+    return null;
+  }
+  if (outcome.code === RATE_LIMIT_CODE) {
+    const retryDelayMs = parseDecimal(getHeader('gw-ratelimit-reset')) ?? RATE_LIMIT_WINDOW_MS;
+    return { kind: 'rateLimited', retryDelayMs };
+  }
+  // The code of an unknown symbol, 400100, also covers every other invalid parameter.
+  return { kind: /unsupported trading pair/i.test(outcome.msg) ? 'unknownSymbol' : 'server' };
+}
+
+async function fetchSymbolList(client: ExchangeClient): Promise<SymbolList> {
+  const { body, exchangeTime } = await client.fetchJson('/api/v2/symbols', {}, dataSchema);
+  const rows = parseRows(body.data ?? [], symbolRowSchema);
+  const isTrading = (row: z.infer<typeof symbolRowSchema>): boolean => {
+    const startTime = parseDecimal(row.tradingStartTime);
+    const hasStarted = startTime === null ? !row.callauctionIsEnabled : startTime <= exchangeTime;
+    return row.enableTrading && hasStarted;
+  };
+  return {
+    // A renamed coin keeps its `symbol`, so only `baseCurrency` has the current name.
+    tradingSymbols: rows.filter(isTrading).map(row => ({
+      symbol: row.symbol,
+      base: row.baseCurrency,
+      quote: row.quoteCurrency,
+      priceDecimals: countTickDecimals(row.priceIncrement),
+    })),
+    haltedSymbols: rows.filter(row => !isTrading(row)).map(row => row.symbol),
+  };
+}
+
+export function createKucoinApi(baseUrl = 'https://api.kucoin.com'): ExchangeApi {
+  const client = new ExchangeClient(baseUrl, classifyFailure);
+  return {
+    client,
+    fetchSymbolList: () => fetchSymbolList(client),
+    tickers: {
+      maxBatchSize: 1,
+      // At weight 15 each, seven polls use 1,260 of the 2,000 allowed in 30 s.
+      maxSingleRequestCount: 12,
+      async fetchSelected([symbol]) {
+        const response = await client.fetchJson(
+          '/api/v1/market/stats',
+          { symbol },
+          statisticsSchema,
+        );
+        const { data } = response.body;
+        return buildTickerResponse(data ? [data] : [], response, TICKER_FORMAT);
+      },
+      async fetchAll() {
+        const response = await client.fetchJson('/api/v1/market/allTickers', {}, allTickersSchema);
+        return buildTickerResponse(response.body.data.ticker, response, TICKER_FORMAT);
+      },
+    },
+    candles: {
+      // KuCoin's own weeks open on Thursday.
+      intervals: {
+        '1m': '1min',
+        '15m': '15min',
+        '30m': '30min',
+        '1h': '1hour',
+        '4h': '4hour',
+        '1d': '1day',
+        '1w': null,
+        '1M': '1month',
+      },
+      // Below the maximum of 1,500, because the clock tolerance widens a range by a few rows.
+      pageSize: 1490,
+      paging: 'timeRange',
+      async fetchPage({ symbol, interval, startTime, endTime }) {
+        const query = {
+          symbol,
+          type: interval,
+          startAt: startTime / SECOND_MS,
+          endAt: Math.ceil(endTime / SECOND_MS),
+        };
+        const { body } = await client.fetchJson('/api/v1/market/candles', query, dataSchema);
+        return parseRows(body.data ?? [], candleRowSchema);
+      },
+    },
+  };
+}
