@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { PRICE_TAG_HEIGHT } from '../../domain/chart/priceLevels';
-import { palette, radii, space, type ColorToken } from '../../theme';
+import { palette, radii, space, textStyles, type ColorToken } from '../../theme';
 import AxisText from './AxisText';
+import { estimateNumberWidth } from './estimateNumberWidth';
 
-/** Upper bounds for bold tabular figures at the axis font size, in dp. */
-const DIGIT_WIDTH = 6.6;
-const SEPARATOR_WIDTH = 3.6;
 const BORDER_WIDTH = 1;
 
 const TEXT_COLORS = {
@@ -18,8 +16,7 @@ const TEXT_COLORS = {
 type Props = { kind: keyof typeof TEXT_COLORS; text: string; style?: StyleProp<ViewStyle> };
 
 export function estimateTagWidth(priceText: string): number {
-  const digitCount = priceText.replace(/\D/g, '').length;
-  const textWidth = digitCount * DIGIT_WIDTH + (priceText.length - digitCount) * SEPARATOR_WIDTH;
+  const textWidth = estimateNumberWidth(priceText, textStyles.axisLabel.fontSize);
   return Math.ceil(textWidth) + 2 * (space.x1 + BORDER_WIDTH);
 }
 

@@ -35,6 +35,10 @@ export function createCandleSeries(candles: Candle[], updatedAt: number): Candle
   return { candles, originIndex: 0, updatedAt, historyStatus: 'idle' };
 }
 
+export function getLastPosition({ candles, originIndex }: CandleSeries): number {
+  return candles.length - 1 - originIndex;
+}
+
 /** The request limit that reaches from `now` back to the last known candle, with one to spare. */
 export function countCandlesSince(lastCandle: Candle, timeframe: Timeframe, now: number): number {
   const elapsedMs = Math.max(0, now - lastCandle.openTime);

@@ -14,12 +14,13 @@ import { clampValue, getPositionX, type Viewport } from './viewport';
 /** Candles are drawn this far beyond both edges, so that a pan shows them before the next render. */
 export const OVERSCAN_WIDTH = 32;
 
+const MIN_PLOT_SIZE = 40;
 const PRICE_PANE_PADDING = 12;
 const VOLUME_PANE_RATIO = 0.15;
 const PRICE_TICK_DISTANCE = 56;
 const MIN_PRICE_TICK_COUNT = 4;
 
-export type ChartLayoutInput = {
+type ChartLayoutInput = {
   /** Must have at least one candle. */
   series: Pick<CandleSeries, 'candles' | 'originIndex'>;
   /** `endPosition` must be an integer. */
@@ -70,13 +71,19 @@ function fitPriceRange(
   return findValueRange([Math.max(0, min), max, ...nearAlertPrices]);
 }
 
-/** Reads only the candles near the viewport, so its cost does not grow with the series. */
-export function buildChartLayout(input: ChartLayoutInput): ChartLayout {
+/**
+ * Reads only the candles near the viewport, so its cost does not grow with the series.
+ * Returns null while the plot is unmeasured or too small to draw in.
+ */
+export function buildChartLayout(input: ChartLayoutInput): ChartLayout | null {
   const { series, viewport, options, plotWidth, plotHeight, priceDecimals, alertPrices } = input;
   const { candles, originIndex } = series;
+  if (Math.min(plotWidth, plotHeight) < MIN_PLOT_SIZE) {
+    return null;
+  }
 
   const overscanCount = Math.ceil(OVERSCAN_WIDTH / viewport.candleSpacing);
-  const visibleCount = Math.max(1, Math.ceil(plotWidth / viewport.candleSpacing));
+  const visibleCount = Math.ceil(plotWidth / viewport.candleSpacing);
   const visibleEnd = clampValue(viewport.endPosition + originIndex + 1, 1, candles.length);
   const visibleStart = Math.max(0, visibleEnd - visibleCount);
   const drawnEnd = Math.min(candles.length, visibleEnd + overscanCount);

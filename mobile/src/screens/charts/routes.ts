@@ -1,3 +1,4 @@
 import type { AreaScreens } from '../../config/routes';
+import ChartsScreen from './ChartsScreen';
 
-export const chartScreens: AreaScreens = {};
+export const chartScreens: AreaScreens = { Charts: ChartsScreen };

@@ -1,0 +1,71 @@
+import type { Candle, PairRef, Timeframe } from '@goldwick/market-data';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ChartLayout } from '../../domain/chart/chartLayout';
+import { PRICE_TAG_HEIGHT } from '../../domain/chart/priceLevels';
+import { clampValue, getPositionX } from '../../domain/chart/viewport';
+import { space } from '../../theme';
+import { useFormatter } from '../hooks/storeHooks';
+import AxisTag, { getPriceTagStyle } from './AxisTag';
+import CandleTooltip from './CandleTooltip';
+import DashedLine from './DashedLine';
+import { formatCandleTime } from './formatCandleTime';
+
+/** Fits "Dec 28, 12:00 PM" in every language. */
+const TIME_TAG_SLOT_WIDTH = 128;
+
+type Props = {
+  layout: ChartLayout;
+  pair: PairRef;
+  timeframe: Timeframe;
+  candle: Candle;
+  position: number;
+  price: number;
+};
+
+export default function CrosshairOverlay({
+  layout,
+  pair,
+  timeframe,
+  candle,
+  position,
+  price,
+}: Props): ReactElement {
+  const formatter = useFormatter();
+  const { viewport, plotWidth, plotHeight, priceScale } = layout;
+  const x = clampValue(getPositionX(position, viewport, plotWidth), 0, plotWidth);
+  const y = clampValue(priceScale.getY(price), 0, plotHeight);
+  const timeText = formatCandleTime(candle.openTime, timeframe, formatter);
+  const isInLeftHalf = x < plotWidth / 2;
+  return (
+    <View style={styles.overlay}>
+      <DashedLine orientation="vertical" offset={x} length={plotHeight} color="textPrimary" />
+      <DashedLine orientation="horizontal" offset={y} length={plotWidth} color="textPrimary" />
+      <AxisTag
+        kind="crosshair"
+        text={formatter.formatExact(price, pair.priceDecimals)}
+        style={getPriceTagStyle(Math.max(y, PRICE_TAG_HEIGHT / 2))}
+      />
+      <View
+        style={[styles.timeTagSlot, { left: Math.max(-space.x2, x - TIME_TAG_SLOT_WIDTH / 2) }]}
+      >
+        <AxisTag kind="crosshair" text={timeText} />
+      </View>
+      <View style={[styles.tooltipRow, isInLeftHalf && styles.endAligned, { width: plotWidth }]}>
+        <CandleTooltip candle={candle} pair={pair} timeText={timeText} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { inset: 0, pointerEvents: 'none', position: 'absolute', userSelect: 'none' },
+  timeTagSlot: {
+    alignItems: 'center',
+    bottom: 2,
+    position: 'absolute',
+    width: TIME_TAG_SLOT_WIDTH,
+  },
+  tooltipRow: { flexDirection: 'row', paddingRight: space.x1, paddingTop: space.x1 },
+  endAligned: { justifyContent: 'flex-end' },
+});

@@ -1,0 +1,174 @@
+import type { PairRef, Timeframe } from '@goldwick/market-data';
+import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
+import {
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { CandleSeries } from '../../domain/chart/candleSeries';
+import { buildChartLayout } from '../../domain/chart/chartLayout';
+import type { ChartOptions } from '../../domain/chart/chartSettings';
+import { getCrosshairPrice, type Crosshair } from '../../domain/chart/crosshair';
+import { getPositionX } from '../../domain/chart/viewport';
+import { useServices } from '../../platform/ServicesContext';
+import { sizes, space } from '../../theme';
+import CircleButton from '../common/CircleButton';
+import { useHapticTick } from '../hooks/useHapticTick';
+import ChartAccessibilityTarget from './ChartAccessibilityTarget';
+import { createChartCommands } from './chartCommands';
+import ChartPlot from './ChartPlot';
+import CrosshairOverlay from './CrosshairOverlay';
+import GestureSurface from './GestureSurface';
+import HistoryNotice from './HistoryNotice';
+import MovingAverageLegend from './MovingAverageLegend';
+import RemoteControls from './RemoteControls';
+import type { VisibleRange } from './StaticChart';
+import { TIME_AXIS_HEIGHT } from './TimeAxis';
+import { useChartViewport } from './useChartViewport';
+import { usePlotSize } from './usePlotSize';
+
+const ALERT_FIT_RATIO = 0.3;
+
+/** State that changes on every frame, which the screen reads only when a button is pressed. */
+export type ChartHandle = { crosshairPrice: number | null; visibleRange: VisibleRange };
+
+export type InteractiveChartProps = {
+  pair: PairRef;
+  timeframe: Timeframe;
+  /** Must have at least one candle. Positions are per series, so another series needs a new `key`. */
+  series: CandleSeries;
+  options: ChartOptions;
+  alertPrices: readonly number[];
+  initialCandleSpacing: number;
+  onLoadOlder: () => void;
+  ref?: Ref<ChartHandle>;
+};
+
+export default function InteractiveChart({
+  pair,
+  timeframe,
+  series,
+  options,
+  alertPrices,
+  initialCandleSpacing,
+  onLoadOlder,
+  ref,
+}: InteractiveChartProps): ReactElement {
+  const { t } = useTranslation();
+  const { isTv } = useServices().device;
+  const playHapticTick = useHapticTick();
+  const { priceDecimals } = pair;
+  const { candles, originIndex, historyStatus } = series;
+  const { plotWidth, plotHeight, handleLayout } = usePlotSize(
+    candles,
+    priceDecimals,
+    TIME_AXIS_HEIGHT,
+  );
+  const chartViewport = useChartViewport(series, plotWidth, initialCandleSpacing);
+  const { viewport, liveViewport, bounds } = chartViewport;
+  const [crosshair, setCrosshair] = useState<Crosshair | null>(null);
+  const commands = createChartCommands(chartViewport, crosshair, setCrosshair);
+
+  const layout = useMemo(
+    () =>
+      buildChartLayout({
+        series,
+        viewport,
+        options,
+        plotWidth,
+        plotHeight,
+        priceDecimals,
+        alertPrices,
+        alertFitRatio: ALERT_FIT_RATIO,
+      }),
+    [alertPrices, options, plotHeight, plotWidth, priceDecimals, series, viewport],
+  );
+
+  const crosshairPosition = crosshair?.position;
+  const selectedIndex = (crosshairPosition ?? bounds.lastPosition) + originIndex;
+  const selectedCandle = candles[selectedIndex];
+  const selection =
+    crosshair && selectedCandle && layout
+      ? {
+          candle: selectedCandle,
+          position: crosshair.position,
+          price: getCrosshairPrice(crosshair, selectedCandle, layout),
+        }
+      : null;
+  const visibleCount = plotWidth / viewport.candleSpacing;
+  const firstCandleX = getPositionX(bounds.firstPosition, viewport, plotWidth);
+  // One candle of tolerance hides the button while the viewport follows a new candle.
+  const isInHistory = viewport.endPosition < bounds.lastPosition - 1;
+  const needsOlderCandles =
+    layout !== null && historyStatus === 'idle' && firstCandleX > -plotWidth;
+
+  useImperativeHandle(ref, () => ({
+    crosshairPrice: selection?.price ?? null,
+    visibleRange: { endPosition: viewport.endPosition, candleCount: visibleCount },
+  }));
+
+  useEffect(() => {
+    if (crosshairPosition !== undefined) {
+      playHapticTick();
+    }
+  }, [crosshairPosition, playHapticTick]);
+
+  // `originIndex` repeats the request when a short page leaves the first candle within reach.
+  useEffect(() => {
+    if (needsOlderCandles) {
+      onLoadOlder();
+    }
+  }, [needsOlderCandles, onLoadOlder, originIndex]);
+
+  return (
+    <View style={styles.fill}>
+      {options.hasMovingAverages && (
+        <MovingAverageLegend
+          candles={candles}
+          index={selectedIndex}
+          priceDecimals={priceDecimals}
+        />
+      )}
+      <View testID="chart" onLayout={handleLayout} style={styles.fill}>
+        {layout && (
+          <>
+            <ChartPlot layout={layout} timeframe={timeframe} liveViewport={liveViewport} />
+            {!isTv && (
+              <ChartAccessibilityTarget pair={pair} timeframe={timeframe} commands={commands} />
+            )}
+            <GestureSurface
+              liveViewport={liveViewport}
+              bounds={bounds}
+              onCrosshairChange={setCrosshair}
+            />
+            <HistoryNotice status={historyStatus} width={firstCandleX} onRetry={onLoadOlder} />
+            {isInHistory && !isTv && (
+              <View style={[styles.latestButton, { left: plotWidth - sizes.control - space.x2 }]}>
+                <CircleButton
+                  icon={ArrowRightToLine}
+                  color="accent"
+                  label={t('charts.control.showLatest')}
+                  onPress={commands.showLatest}
+                />
+              </View>
+            )}
+            {selection && (
+              <CrosshairOverlay layout={layout} pair={pair} timeframe={timeframe} {...selection} />
+            )}
+          </>
+        )}
+      </View>
+      {isTv && <RemoteControls commands={commands} hasCrosshair={crosshair !== null} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  latestButton: { bottom: TIME_AXIS_HEIGHT + space.x2, position: 'absolute' },
+});
