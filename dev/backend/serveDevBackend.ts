@@ -12,7 +12,7 @@ import type { DevEnvironment } from './DevEnvironment';
 import { createSampleListings } from './sampleListings';
 
 /** The part that the fake and the real backend implement differently. */
-type BackendImplementation = Pick<BackendControls, 'checkListings' | 'refreshMarketData'> & {
+export type BackendImplementation = Pick<BackendControls, 'checkListings' | 'refreshMarketData'> & {
   /** Has the production routes and is not listening yet. */
   server: FastifyInstance;
   responseCache: ResponseCache;

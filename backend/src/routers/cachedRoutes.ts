@@ -1,5 +1,6 @@
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { z } from 'zod';
+import { languageTagSchema } from '../config/languageTag';
 import type { ResponseCache, SerializedResponse } from '../services/ResponseCache';
 import { sendUnavailable } from './errors';
 
@@ -9,13 +10,7 @@ const ONE_MINUTE_CACHE = 'public, max-age=60';
 export const LISTINGS_CACHE_CONTROL = 'public, no-cache';
 
 const fxQuerySchema = z.object({ base: z.literal('USD', 'must be USD').optional() });
-
-const newsQuerySchema = z.object({
-  lang: z
-    .string()
-    .regex(/^[a-z]{2,3}(-[A-Za-z0-9]{2,8}){0,2}$/, 'must be a language tag such as en or zh-Hans')
-    .default(FALLBACK_LANGUAGE),
-});
+const newsQuerySchema = z.object({ lang: languageTagSchema.default(FALLBACK_LANGUAGE) });
 
 export function sendCachedResponse(
   reply: FastifyReply,

@@ -5,7 +5,7 @@ import { handleError } from './errors';
 const MAX_BODY_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
 
-type ServerOptions = { logLevel: LogLevel; trustedProxies: string[] };
+export type ServerOptions = { logLevel: LogLevel; trustedProxies: string[] };
 
 export function createServer({ logLevel, trustedProxies }: ServerOptions): FastifyInstance {
   const server = Fastify({

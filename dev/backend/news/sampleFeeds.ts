@@ -3,10 +3,6 @@ import type { FeedArticle } from '../../../backend/src/db/schema';
 import { buildNewsResponse } from '../../../backend/src/services/buildNewsResponse';
 import { SAMPLE_PUBLICATIONS, type SampleArticle, type SamplePublication } from './sampleArticles';
 
-export function getFeedPath(publication: SamplePublication): string {
-  return `/dev/feeds/${publication.slug}.xml`;
-}
-
 export function getArticlePath(article: SampleArticle): string {
   return `/dev/articles/${article.slug}`;
 }
