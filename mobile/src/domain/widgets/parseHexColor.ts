@@ -6,3 +6,8 @@ export function parseHexColor(text: string): string | null {
   }
   return /^[0-9A-F]{6}$/.test(digits) ? `#${digits}` : null;
 }
+
+/** True when more digits can make `text` a valid colour. */
+export function isHexColorPrefix(text: string): boolean {
+  return /^#?[0-9A-F]{0,5}$/i.test(text.trim());
+}

@@ -1,9 +1,5 @@
-import {
-  TIMEFRAME_DURATIONS_MS,
-  TIMEFRAMES,
-  type Candle,
-  type Timeframe,
-} from '@goldwick/market-data';
+import { TIMEFRAMES, type Candle, type Timeframe } from '@goldwick/market-data';
+import { countCandlesSince } from '../chart/candleSeries';
 
 export const WIDGET_CANDLE_COUNT = 48;
 
@@ -21,8 +17,7 @@ export function getCandleRequestLimit(
   if (!lastCandle || now < lastCandle.openTime) {
     return WIDGET_CANDLE_COUNT;
   }
-  const elapsedCount = Math.ceil((now - lastCandle.openTime) / TIMEFRAME_DURATIONS_MS[timeframe]);
-  return Math.min(elapsedCount + 1, WIDGET_CANDLE_COUNT);
+  return Math.min(countCandlesSince(lastCandle, timeframe, now), WIDGET_CANDLE_COUNT);
 }
 
 /** Returns null when the two lists do not overlap, because candles may be missing between them. */

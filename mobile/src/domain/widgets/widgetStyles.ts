@@ -1,6 +1,7 @@
 import {
   MAX_MULTI_COIN_PAIR_COUNT,
   MIN_MULTI_COIN_PAIR_COUNT,
+  type WidgetConfig,
   type WidgetStyle,
 } from '../widgetConfig';
 
@@ -27,4 +28,8 @@ export const PAIR_COUNT_LIMITS: Record<WidgetStyle, PairCountLimits> = {
 
 export function isPortfolioStyle(style: WidgetStyle): boolean {
   return style === 'wallet' || style === 'portfolioPro';
+}
+
+export function hasRequiredPairs({ style, pairs }: WidgetConfig): boolean {
+  return pairs.length >= PAIR_COUNT_LIMITS[style].minCount;
 }

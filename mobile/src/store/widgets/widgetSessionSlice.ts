@@ -2,8 +2,10 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PlacedWidget } from '../../platform/WidgetHost';
 
 type WidgetSessionState = {
-  /** The launcher's last answer; null until it has been asked. */
-  placedWidgets: PlacedWidget[] | null;
+  /** Read from the launcher before every draw. */
+  placedWidgets: PlacedWidget[];
+  /** The file names that a config refers to, but that no longer exist. */
+  missingPhotos: string[];
   /** The start time of the last cycle that drew each widget, keyed by widget id. */
   cycleDrawTimes: Record<number, number>;
   /** The number of configurators that are open. */
@@ -11,7 +13,8 @@ type WidgetSessionState = {
 };
 
 const initialState: WidgetSessionState = {
-  placedWidgets: null,
+  placedWidgets: [],
+  missingPhotos: [],
   cycleDrawTimes: {},
   openDraftCount: 0,
 };
@@ -22,6 +25,9 @@ export const widgetSessionSlice = createSlice({
   reducers: {
     storePlacedWidgets(session, { payload }: PayloadAction<PlacedWidget[]>) {
       session.placedWidgets = payload;
+    },
+    storeMissingPhotos(session, { payload }: PayloadAction<string[]>) {
+      session.missingPhotos = payload;
     },
     recordCycleDraw(
       session,
@@ -40,5 +46,10 @@ export const widgetSessionSlice = createSlice({
   },
 });
 
-export const { storePlacedWidgets, recordCycleDraw, recordDraftOpened, recordDraftClosed } =
-  widgetSessionSlice.actions;
+export const {
+  storePlacedWidgets,
+  storeMissingPhotos,
+  recordCycleDraw,
+  recordDraftOpened,
+  recordDraftClosed,
+} = widgetSessionSlice.actions;

@@ -52,7 +52,7 @@ const slice = createSlice({
       configs[index === -1 ? configs.length : index] = payload;
     },
     deleteWidgetConfigs(state, { payload: widgetIds }: PayloadAction<number[]>) {
-      widgetIds.forEach(widgetId => removeConfig(state, widgetId));
+      widgetIds.forEach(widgetId => removeConfig(state, widgetId) ?? removeOrphan(state, widgetId));
     },
     cycleWidgetTimeframe(state, { payload: widgetId }: PayloadAction<number>) {
       const config = findConfig(state, widgetId);
@@ -83,8 +83,8 @@ const slice = createSlice({
       );
       payload.newWidgetIds.forEach((widgetId, index) => {
         const config = restoredConfigs[index];
-        moveToOrphans(state, widgetId, payload.now);
         if (config) {
+          moveToOrphans(state, widgetId, payload.now);
           state.configs.push({ ...config, widgetId });
         }
       });

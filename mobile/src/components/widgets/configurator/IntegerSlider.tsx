@@ -1,0 +1,72 @@
+import Slider from '@react-native-community/slider';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import { palette, sizes } from '../../../theme';
+import { useHapticTick } from '../../hooks/useHapticTick';
+
+/** The horizontal padding of Android's SeekBar. */
+const TRACK_INSET_DP = 16;
+const PAN_ACTIVATION_DP = 8;
+
+type Props = { label: string; value: number; maxValue: number; onChange: (value: number) => void };
+
+/**
+ * Selects an integer from 0 to `maxValue`. The library keeps the native view at its intrinsic
+ * height whatever its style, so a gesture area behind it extends the touch target to 48 dp.
+ */
+export default function IntegerSlider({ label, value, maxValue, onChange }: Props): ReactElement {
+  const playHapticTick = useHapticTick();
+  const [width, setWidth] = useState(0);
+
+  function selectPosition({ x }: { x: number }): void {
+    const fraction = (x - TRACK_INSET_DP) / (width - 2 * TRACK_INSET_DP);
+    const newValue = Math.round(Math.min(1, Math.max(0, fraction)) * maxValue);
+    if (newValue !== value) {
+      onChange(newValue);
+    }
+  }
+
+  const gesture = useCompetingGestures(
+    usePanGesture({
+      disableReanimated: true,
+      activeOffsetX: [-PAN_ACTIVATION_DP, PAN_ACTIVATION_DP],
+      onUpdate: selectPosition,
+      onDeactivate: playHapticTick,
+    }),
+    useTapGesture({
+      disableReanimated: true,
+      onActivate: selectPosition,
+      onDeactivate: playHapticTick,
+    }),
+  );
+
+  return (
+    <View style={styles.container} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      </GestureDetector>
+      <Slider
+        accessibilityLabel={label}
+        value={value}
+        maximumValue={maxValue}
+        step={1}
+        onValueChange={newValue => onChange(Math.round(newValue))}
+        onSlidingComplete={playHapticTick}
+        minimumTrackTintColor={palette.accent}
+        maximumTrackTintColor={palette.textTertiary}
+        thumbTintColor={palette.accent}
+        thumbSize={sizes.iconSmall}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, height: sizes.control, justifyContent: 'center' },
+});
