@@ -1,6 +1,7 @@
 import { DAY_MS, type Candle } from '@goldwick/market-data';
 import type { Asset } from './assets';
 import {
+  findRange,
   generateDayPath,
   generateSegmentPath,
   STEPS_PER_DAY,
@@ -87,13 +88,14 @@ export class PriceSeries {
 
   private summarizePath(path: PricePath, firstIndex: number, intervalCount: number): PriceSummary {
     const lastIndex = firstIndex + intervalCount;
-    const logPrices = path.logPrices.slice(firstIndex, lastIndex + 1);
+    const logPrices = path.logPrices.subarray(firstIndex, lastIndex + 1);
+    const { high, low } = findRange(logPrices);
     const convertPrice = (logPrice = 0): number =>
       (Math.exp(logPrice) * this.base.usdPrice) / this.quote.usdPrice;
     return {
       open: convertPrice(logPrices[0]),
-      high: convertPrice(Math.max(...logPrices)),
-      low: convertPrice(Math.min(...logPrices)),
+      high: convertPrice(high),
+      low: convertPrice(low),
       close: convertPrice(logPrices[intervalCount]),
       volume: (path.cumulativeVolumes[lastIndex] ?? 0) - (path.cumulativeVolumes[firstIndex] ?? 0),
     };

@@ -17,9 +17,17 @@ const JUMP_PROBABILITY = 0.015;
  * Equally spaced points. `logPrices` are relative to the start price, and `cumulativeVolumes` are
  * in units of an average day's volume.
  */
-export type PricePath = { logPrices: number[]; cumulativeVolumes: number[] };
+export type PricePath = { logPrices: Float64Array; cumulativeVolumes: Float64Array };
 
 type Bridge = { start: number; end: number; stepCount: number; deviation: number; volume: number };
+
+function allocatePath(intervalCount: number): PricePath {
+  const pointCount = intervalCount + 1;
+  return {
+    logPrices: new Float64Array(pointCount),
+    cumulativeVolumes: new Float64Array(pointCount),
+  };
+}
 
 /** Returns a random walk from `start` to `end`, with bursts of volatility that also raise the volume. */
 function generateBridge(
@@ -27,24 +35,26 @@ function generateBridge(
   { start, end, stepCount, deviation, volume }: Bridge,
 ): PricePath {
   const stepDeviation = deviation / sqrt(stepCount);
-  const offsets = [0];
-  const weights = [0];
+  const { logPrices, cumulativeVolumes } = allocatePath(stepCount);
   let offset = 0;
   let weight = 0;
   let activity = 0.8;
-  for (let step = 0; step < stepCount; step += 1) {
+  for (let step = 1; step <= stepCount; step += 1) {
     const isJump = random() < JUMP_PROBABILITY;
     activity = isJump ? activity + random() : 0.96 * activity + 0.04 * 0.65;
     const move = sampleNormal(random) * activity * (isJump ? 2.5 : 1);
     offset += move * stepDeviation;
     weight += activity * (0.2 + abs(move));
-    offsets.push(offset);
-    weights.push(weight);
+    logPrices[step] = offset;
+    cumulativeVolumes[step] = weight;
   }
   const drift = (end - start - offset) / stepCount;
-  const logPrices = offsets.map((value, index) => start + value + drift * index);
+  for (let step = 0; step <= stepCount; step += 1) {
+    logPrices[step] = start + (logPrices[step] ?? 0) + drift * step;
+    cumulativeVolumes[step] = ((cumulativeVolumes[step] ?? 0) * volume) / weight;
+  }
   logPrices[stepCount] = end;
-  return { logPrices, cumulativeVolumes: weights.map(value => (volume * value) / weight) };
+  return { logPrices, cumulativeVolumes };
 }
 
 /** Sums noise of several periods, which resembles a random walk but needs no earlier value. */
@@ -96,12 +106,11 @@ export function generateSegmentPath(
   const random = createRandom(seed);
   const stepPrices = dayPath.logPrices.slice(firstStep, firstStep + STEPS_PER_SEGMENT + 1);
   const stepVolumes = dayPath.cumulativeVolumes.slice(firstStep, firstStep + STEPS_PER_SEGMENT + 1);
-  const high = max(...stepPrices);
-  const low = min(...stepPrices);
+  const { high, low } = findRange(stepPrices);
   const reflectPrice = (price: number): number =>
     price > high ? max(2 * high - price, low) : min(max(price, 2 * low - price), high);
 
-  const path = { logPrices: stepPrices.slice(0, 1), cumulativeVolumes: stepVolumes.slice(0, 1) };
+  const path = allocatePath(STEPS_PER_SEGMENT * TICKS_PER_STEP);
   for (let step = 0; step < STEPS_PER_SEGMENT; step += 1) {
     const [start = 0, end = 0] = stepPrices.slice(step);
     const [startVolume = 0, endVolume = 0] = stepVolumes.slice(step);
@@ -112,10 +121,23 @@ export function generateSegmentPath(
       deviation: 0.4 * (high - low),
       volume: endVolume - startVolume,
     });
-    path.logPrices.push(...ticks.logPrices.slice(1).map(reflectPrice));
-    path.cumulativeVolumes.push(
-      ...ticks.cumulativeVolumes.slice(1).map(volume => startVolume + volume),
+    const firstTick = step * TICKS_PER_STEP;
+    path.logPrices.set(ticks.logPrices.map(reflectPrice), firstTick);
+    path.cumulativeVolumes.set(
+      ticks.cumulativeVolumes.map(volume => startVolume + volume),
+      firstTick,
     );
   }
   return path;
+}
+
+/** Returns the highest and lowest of `logPrices`. */
+export function findRange(logPrices: Float64Array): { high: number; low: number } {
+  let high = -Infinity;
+  let low = Infinity;
+  for (const logPrice of logPrices) {
+    high = max(high, logPrice);
+    low = min(low, logPrice);
+  }
+  return { high, low };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { buildCandleRowSchema, OHLCV_COLUMNS } from '../candles/candleRows';
 import {
+  applyServerTime,
   ExchangeClient,
   type Failure,
   type Query,
@@ -90,16 +91,12 @@ async function fetchSpotRows(
   resource: string,
   query: Query = {},
 ): Promise<ResponseTimes & { rows: unknown[] }> {
-  const { body, updatedAt, exchangeTime } = await client.fetchJson(
+  const { body, ...times } = await client.fetchJson(
     `/v5/market/${resource}`,
     { category: 'spot', ...query },
     listSchema,
   );
-  return {
-    rows: body.result.list,
-    updatedAt,
-    exchangeTime: parseDecimal(body.time) || exchangeTime,
-  };
+  return { rows: body.result.list, ...applyServerTime(times, body.time) };
 }
 
 async function fetchSymbolList(client: ExchangeClient): Promise<SymbolList> {

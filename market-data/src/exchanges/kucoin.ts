@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { buildCandleRowSchema } from '../candles/candleRows';
-import { ExchangeClient, type Failure, type RawResponse } from '../http/ExchangeClient';
+import {
+  applyServerTime,
+  ExchangeClient,
+  type Failure,
+  type RawResponse,
+} from '../http/ExchangeClient';
 import {
   countTickDecimals,
   nameSchema,
@@ -22,8 +27,10 @@ const RATE_LIMIT_WINDOW_MS = 30 * SECOND_MS;
 
 const outcomeSchema = z.object({ code: z.string(), msg: z.string().catch('') });
 const dataSchema = z.object({ data: rowsSchema.nullable() });
-const statisticsSchema = z.object({ data: z.looseObject({}).nullable() });
-const allTickersSchema = z.object({ data: z.object({ ticker: rowsSchema }) });
+const statisticsSchema = z.object({ data: z.looseObject({ time: numericFieldSchema }).nullable() });
+const allTickersSchema = z.object({
+  data: z.object({ time: numericFieldSchema, ticker: rowsSchema }),
+});
 const symbolRowSchema = z.object({
   symbol: nameSchema,
   baseCurrency: nameSchema,
@@ -112,11 +119,13 @@ export function createKucoinApi(baseUrl = 'https://api.kucoin.com'): ExchangeApi
           statisticsSchema,
         );
         const { data } = response.body;
-        return buildTickerResponse(data ? [data] : [], response, TICKER_FORMAT);
+        const times = applyServerTime(response, data?.time);
+        return buildTickerResponse(data ? [data] : [], times, TICKER_FORMAT);
       },
       async fetchAll() {
         const response = await client.fetchJson('/api/v1/market/allTickers', {}, allTickersSchema);
-        return buildTickerResponse(response.body.data.ticker, response, TICKER_FORMAT);
+        const { ticker, time } = response.body.data;
+        return buildTickerResponse(ticker, applyServerTime(response, time), TICKER_FORMAT);
       },
     },
     candles: {

@@ -2,6 +2,7 @@ import axios, { type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 import { MarketSourceError, type MarketSourceErrorKind } from '../MarketSourceError';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time';
+import { parseDecimal } from './wireValues';
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 const DEFAULT_RETRY_DELAY_MS = MINUTE_MS;
@@ -27,11 +28,12 @@ export type FailureClassifier = (response: RawResponse) => Failure | null;
 const httpClient = axios.create({
   timeout: REQUEST_TIMEOUT_MS,
   responseType: 'text',
+  paramsSerializer: serializeQuery,
   validateStatus: () => true,
   transitional: { clarifyTimeoutError: true },
 });
 
-// axios leaves `[` and `]` unescaped and appends `[]` to repeated keys; the exchanges accept neither.
+// The default serializer appends `[]` to a repeated key, which Coinbase does not accept.
 function serializeQuery(query: Query): string {
   return Object.entries(query)
     .flatMap(([key, value = []]) =>
@@ -75,6 +77,14 @@ function getRetryTime(failure: Failure, response: RawResponse): number {
   return response.updatedAt + Math.min(delayMs ?? DEFAULT_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS);
 }
 
+/** Prefers the `serverTime` of a response body, since the Date header has only whole seconds. */
+export function applyServerTime(times: ResponseTimes, serverTime: unknown): ResponseTimes {
+  return {
+    updatedAt: times.updatedAt,
+    exchangeTime: parseDecimal(serverTime) || times.exchangeTime,
+  };
+}
+
 /** Sends one exchange's requests, converts its failures and tracks its clock. */
 export class ExchangeClient {
   /** Exchange clock minus local clock at the last response. */
@@ -114,7 +124,7 @@ export class ExchangeClient {
 
   private async sendRequest(url: string, query: Query): Promise<RawResponse> {
     try {
-      return readResponse(await httpClient.get<string>(`${url}?${serializeQuery(query)}`));
+      return readResponse(await httpClient.get<string>(url, { params: query }));
     } catch (error) {
       const isTimeout = axios.isAxiosError(error) && error.code === 'ETIMEDOUT';
       throw new MarketSourceError(isTimeout ? 'timeout' : 'network', `GET ${url} failed: ${error}`);

@@ -2,11 +2,15 @@ import type { ExchangeId } from '../exchange';
 import type { TickerEndpoints } from '../exchanges/ExchangeApi';
 import type { TickerResult } from '../MarketSource';
 import { hasErrorKind } from '../MarketSourceError';
-import { getPairId, type SymbolInfo } from '../pair';
+import type { SymbolInfo } from '../pair';
 import { hasElapsed, MINUTE_MS } from '../time';
 import { FullListCache } from './FullListCache';
-import type { TickerResponse } from './tickerResponse';
-import { buildUnavailableResult, mergeRequests, mergeResults } from './tickerResults';
+import {
+  buildUnavailableResult,
+  mergeRequests,
+  mergeResults,
+  readTickerResponse,
+} from './tickerResults';
 
 const UNKNOWN_SYMBOL_RECHECK_MS = MINUTE_MS;
 
@@ -62,7 +66,7 @@ export class TickerFetcher {
     }
     try {
       const response = await this.endpoints.fetchSelected(symbols.map(({ symbol }) => symbol));
-      return this.readResponse(response, symbols).result;
+      return readTickerResponse(this.exchange, response, symbols).result;
     } catch (error) {
       // The error does not name the unknown symbol; the other endpoints identify it.
       if (hasErrorKind(error, 'unknownSymbol')) {
@@ -86,7 +90,7 @@ export class TickerFetcher {
     try {
       const response = await this.endpoints.fetchSelected([symbolInfo.symbol]);
       this.unknownSymbolTimes.delete(symbolInfo.symbol);
-      return this.readResponse(response, [symbolInfo]).result;
+      return readTickerResponse(this.exchange, response, [symbolInfo]).result;
     } catch (error) {
       if (hasErrorKind(error, 'unknownSymbol')) {
         this.unknownSymbolTimes.set(symbolInfo.symbol, Date.now());
@@ -98,7 +102,7 @@ export class TickerFetcher {
 
   private async fetchFromFullList(symbols: SymbolInfo[], maxAgeMs: number): Promise<TickerResult> {
     const { response, isReused } = await this.fullListCache.loadList(maxAgeMs);
-    const { result, absentSymbols } = this.readResponse(response, symbols);
+    const { result, absentSymbols } = readTickerResponse(this.exchange, response, symbols);
     if (!isReused) {
       result.pairs.forEach(({ symbol }) => this.unknownSymbolTimes.delete(symbol));
       absentSymbols.forEach(({ symbol }) => this.unknownSymbolTimes.set(symbol, Date.now()));
@@ -118,44 +122,5 @@ export class TickerFetcher {
   private isCheckDue({ symbol }: SymbolInfo): boolean {
     const checkTime = this.unknownSymbolTimes.get(symbol) ?? null;
     return hasElapsed(checkTime, UNKNOWN_SYMBOL_RECHECK_MS, Date.now());
-  }
-
-  /** `absentSymbols` have no row in `response`; `result` counts them as unavailable. */
-  private readResponse(
-    response: TickerResponse,
-    symbols: SymbolInfo[],
-  ): { result: TickerResult; absentSymbols: SymbolInfo[] } {
-    const { exchange } = this;
-    const result: TickerResult = { pairs: [], unavailableSymbols: [] };
-    const absentSymbols: SymbolInfo[] = [];
-    for (const symbolInfo of symbols) {
-      const { symbol, base, quote, priceDecimals, isAlias } = symbolInfo;
-      const ticker = response.findTicker(symbolInfo);
-      if (ticker === 'absent') {
-        absentSymbols.push(symbolInfo);
-      }
-      if (ticker === 'absent' || ticker === 'notTrading') {
-        result.unavailableSymbols.push(symbol);
-      } else if (ticker !== 'malformed' && ticker.lastPrice !== null) {
-        result.pairs.push({
-          id: getPairId({ exchange, symbol }),
-          exchange,
-          symbol,
-          base,
-          quote,
-          priceDecimals,
-          lastPrice: ticker.lastPrice,
-          change24hPct: ticker.change24hPct,
-          changeBasis: ticker.changeBasis ?? 'rolling24h',
-          high24h: ticker.high24h,
-          low24h: ticker.low24h,
-          quoteVolume24h: ticker.quoteVolume24h,
-          updatedAt: response.updatedAt,
-          exchangeTime: response.exchangeTime,
-          ...(isAlias && { isAlias }),
-        });
-      }
-    }
-    return { result, absentSymbols };
   }
 }

@@ -1,6 +1,47 @@
+import type { ExchangeId } from '../exchange';
 import type { TickerResult } from '../MarketSource';
 import { hasErrorKind } from '../MarketSourceError';
-import type { SymbolInfo } from '../pair';
+import { getPairId, type SymbolInfo } from '../pair';
+import type { TickerResponse } from './tickerResponse';
+
+/** `absentSymbols` have no row in `response`; `result` counts them as unavailable. */
+export function readTickerResponse(
+  exchange: ExchangeId,
+  response: TickerResponse,
+  symbols: SymbolInfo[],
+): { result: TickerResult; absentSymbols: SymbolInfo[] } {
+  const result: TickerResult = { pairs: [], unavailableSymbols: [] };
+  const absentSymbols: SymbolInfo[] = [];
+  for (const symbolInfo of symbols) {
+    const { symbol, base, quote, priceDecimals, isAlias } = symbolInfo;
+    const ticker = response.findTicker(symbolInfo);
+    if (ticker === 'absent') {
+      absentSymbols.push(symbolInfo);
+    }
+    if (ticker === 'absent' || ticker === 'notTrading') {
+      result.unavailableSymbols.push(symbol);
+    } else if (ticker !== 'malformed' && ticker.lastPrice !== null) {
+      result.pairs.push({
+        id: getPairId({ exchange, symbol }),
+        exchange,
+        symbol,
+        base,
+        quote,
+        priceDecimals,
+        lastPrice: ticker.lastPrice,
+        change24hPct: ticker.change24hPct,
+        changeBasis: ticker.changeBasis ?? 'rolling24h',
+        high24h: ticker.high24h,
+        low24h: ticker.low24h,
+        quoteVolume24h: ticker.quoteVolume24h,
+        updatedAt: response.updatedAt,
+        exchangeTime: response.exchangeTime,
+        ...(isAlias && { isAlias }),
+      });
+    }
+  }
+  return { result, absentSymbols };
+}
 
 export function buildUnavailableResult(symbols: SymbolInfo[]): TickerResult {
   return { pairs: [], unavailableSymbols: symbols.map(({ symbol }) => symbol) };
