@@ -1,0 +1,16 @@
+<?xml version="1.0" encoding="utf-8"?>
+<appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
+    android:configure="com.goldwick.widget.WidgetConfigurationActivity"
+    android:description="@string/widget_multi_coin_description"
+    android:initialLayout="@layout/widget_message"
+    android:minWidth="250dp"
+    android:minHeight="56dp"
+    android:minResizeWidth="250dp"
+    android:minResizeHeight="56dp"
+    android:previewImage="@drawable/widget_preview_multi_coin"
+    android:resizeMode="horizontal|vertical"
+    android:targetCellWidth="4"
+    android:targetCellHeight="1"
+    android:updatePeriodMillis="0"
+    android:widgetCategory="home_screen"
+    android:widgetFeatures="reconfigurable" />
