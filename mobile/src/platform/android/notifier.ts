@@ -1,0 +1,79 @@
+import notifee, {
+  AndroidDefaults,
+  AndroidImportance,
+  AndroidStyle,
+  AuthorizationStatus,
+  type AndroidChannel,
+  type Notification,
+} from '@notifee/react-native';
+import uuid from 'react-native-uuid';
+import { palette } from '../../theme';
+import type { NotificationChannel, NotificationRequest, Notifier } from '../Notifier';
+import type { NotificationData } from './DeepLinkDispatcher';
+import { escapeHtml } from './escapeHtml';
+
+const CHANNELS: NotificationChannel[] = ['alertSound', 'alertVibrate', 'alertBoth', 'listings'];
+
+// A Notifee channel is silent unless it has a sound, and vibrates unless told not to.
+const SOUND = { sound: 'default', vibration: false };
+const VIBRATION = { vibration: true, vibrationPattern: [10, 400, 200, 400] };
+
+/** Android fixes a channel's behaviour when it is created, so a change here needs a new id. */
+const CHANNEL_SETTINGS: Record<NotificationChannel, Omit<AndroidChannel, 'name'>> = {
+  alertSound: { id: 'alertSound.v1', importance: AndroidImportance.HIGH, ...SOUND },
+  alertVibrate: { id: 'alertVibrate.v1', importance: AndroidImportance.HIGH, ...VIBRATION },
+  alertBoth: { id: 'alertBoth.v1', importance: AndroidImportance.HIGH, ...SOUND, ...VIBRATION },
+  listings: { id: 'listings.v1', importance: AndroidImportance.DEFAULT, ...SOUND },
+};
+
+function buildNotification({ id, channel, title, body, url }: NotificationRequest): Notification {
+  const settings = CHANNEL_SETTINGS[channel];
+  const data: NotificationData = { url, postId: uuid.v4() };
+  // Notifee parses the title, the body and the expanded text as HTML.
+  const bodyHtml = escapeHtml(body);
+  return {
+    id,
+    title: escapeHtml(title),
+    body: bodyHtml,
+    data,
+    android: {
+      channelId: settings.id,
+      smallIcon: 'ic_notification',
+      color: palette.accent,
+      onlyAlertOnce: true,
+      showTimestamp: true,
+      pressAction: { id: 'default', launchActivity: 'com.goldwick.MainActivity' },
+      style: body === '' ? undefined : { type: AndroidStyle.BIGTEXT, text: bodyHtml },
+      // Android 7 has no channels, and takes these three from the notification.
+      importance: settings.importance,
+      defaults: [settings.sound ? AndroidDefaults.SOUND : AndroidDefaults.LIGHTS],
+      vibrationPattern: settings.vibrationPattern,
+    },
+  };
+}
+
+export const notifier: Notifier = {
+  registerChannels: channelNames =>
+    notifee.createChannels(
+      CHANNELS.map(channel => ({ ...CHANNEL_SETTINGS[channel], name: channelNames[channel] })),
+    ),
+  async postNotification(request) {
+    await notifee.displayNotification(buildNotification(request));
+  },
+  async getStatus() {
+    const { authorizationStatus } = await notifee.getNotificationSettings();
+    const systemChannels = await notifee.getChannels();
+    const blockedIds = systemChannels.filter(({ blocked }) => blocked).map(({ id }) => id);
+    return {
+      isPermitted: authorizationStatus === AuthorizationStatus.AUTHORIZED,
+      blockedChannels: CHANNELS.filter(channel =>
+        blockedIds.includes(CHANNEL_SETTINGS[channel].id),
+      ),
+    };
+  },
+  async requestPermission() {
+    await notifee.requestPermission();
+  },
+  openSettings: channel =>
+    notifee.openNotificationSettings(channel && CHANNEL_SETTINGS[channel].id),
+};
