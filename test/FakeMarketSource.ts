@@ -1,5 +1,6 @@
 import {
   MarketSourceError,
+  symbolInfoSchema,
   type Candle,
   type ExchangeId,
   type MarketSource,
@@ -44,12 +45,7 @@ export class FakeMarketSource implements MarketSource {
 
   fetchSymbols = jest.fn(async () => {
     await this.waitForResponse();
-    return [...this.tickers.values()].map(({ symbol, base, quote, priceDecimals }) => ({
-      symbol,
-      base,
-      quote,
-      priceDecimals,
-    }));
+    return [...this.tickers.values()].map(ticker => symbolInfoSchema.parse(ticker));
   });
 
   fetchTickers = jest.fn(async symbols => {

@@ -75,3 +75,12 @@ export const sizes = {
 export function getChangeColor(change: number): 'positive' | 'negative' {
   return change < 0 ? 'negative' : 'positive';
 }
+
+/** From extreme fear to extreme greed. */
+export const sentimentColors = [
+  palette.negative,
+  '#F28B4B',
+  palette.statusWarning,
+  '#8FCB4F',
+  palette.positive,
+] as const;

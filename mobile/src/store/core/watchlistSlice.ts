@@ -19,6 +19,7 @@ const slice = createSlice({
         pairs.splice(payload.index ?? pairs.length, 0, extractPairRef(payload.pair));
       }
     },
+    replaceWatchlist: (_pairs, { payload }: PayloadAction<PairRef[]>) => payload,
     removeWatchlistPair(pairs, { payload: pairId }: PayloadAction<string>) {
       return pairs.filter(pair => getPairId(pair) !== pairId);
     },
@@ -40,4 +41,5 @@ export const watchlistSlice = persistSlice(slice, {
   version: 1,
   schema: z.array(pairRefSchema),
 });
-export const { addWatchlistPair, removeWatchlistPair, moveWatchlistPair } = slice.actions;
+export const { addWatchlistPair, removeWatchlistPair, moveWatchlistPair, replaceWatchlist } =
+  slice.actions;

@@ -1,1 +1,4 @@
-export const marketSlices = [] as const;
+import { dashboardSlice } from './dashboardSlice';
+import { sparklinesSlice } from './sparklinesSlice';
+
+export const marketSlices = [dashboardSlice, sparklinesSlice] as const;

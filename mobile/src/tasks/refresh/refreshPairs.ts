@@ -5,6 +5,7 @@ import {
   type ExchangeId,
   type PairRef,
 } from '@goldwick/market-data';
+import { listDistinctPairs } from '../../domain/pairs/listDistinctPairs';
 import { recordTickerFailure, storeTickers } from '../../store/core/tickerActions';
 import type { AppThunk } from '../../store/types';
 import { evaluateAlerts } from '../alerts/evaluateAlerts';
@@ -67,7 +68,7 @@ export function refreshPairs(
   pairs: PairRef[],
   options: PairRefreshOptions,
 ): AppThunk<Promise<void>> {
-  const distinctPairs = [...new Map(pairs.map(pair => [getPairId(pair), pair])).values()];
+  const distinctPairs = listDistinctPairs(pairs);
   return runIsolated(
     EXCHANGE_IDS.map(exchange => {
       const exchangePairs = distinctPairs.filter(pair => pair.exchange === exchange);

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import Svg, { Path } from 'react-native-svg';
+import { findValueRange } from '../../domain/chart/priceRange';
+import { createPriceScale } from '../../domain/chart/priceScale';
+import { buildLinePath, createPointScale } from '../../domain/chart/seriesPaths';
+import { palette, type ColorToken } from '../../theme';
+
+const WIDTH = 46;
+const HEIGHT = 26;
+const INSET = 2;
+
+type Props = { prices: number[]; color: ColorToken };
+
+export default function Sparkline({ prices, color }: Props): ReactElement {
+  const { getY } = createPriceScale({
+    range: findValueRange(prices),
+    top: INSET,
+    bottom: HEIGHT - INSET,
+  });
+  const getX = createPointScale(prices.length, INSET, WIDTH - INSET);
+  return (
+    <Svg width={WIDTH} height={HEIGHT}>
+      <Path
+        d={buildLinePath(prices, { getX, getY })}
+        fill="none"
+        stroke={palette[color]}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+        strokeWidth={1.5}
+      />
+    </Svg>
+  );
+}

@@ -1,0 +1,112 @@
+import { getPairId, MINUTE_MS, type Pair, type PairRef } from '@goldwick/market-data';
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import AdFooter from '../../components/common/AdFooter';
+import CardListItem from '../../components/common/CardListItem';
+import ScreenLayout from '../../components/common/ScreenLayout';
+import ScreenScrollView from '../../components/common/ScreenScrollView';
+import { useAppDispatch, useAppSelector } from '../../components/hooks/storeHooks';
+import { useOpenChart } from '../../components/hooks/useAppNavigation';
+import { usePolling } from '../../components/hooks/usePolling';
+import { usePricePolling } from '../../components/hooks/usePricePolling';
+import { usePullToRefresh } from '../../components/hooks/usePullToRefresh';
+import { useVisibleItems } from '../../components/hooks/useVisibleItems';
+import EmptyRanking from '../../components/market/EmptyRanking';
+import EmptyWatchlist from '../../components/market/EmptyWatchlist';
+import MarketHeader from '../../components/market/MarketHeader';
+import MarketListTabs, { type MarketListName } from '../../components/market/MarketListTabs';
+import MarketOverview from '../../components/market/MarketOverview';
+import RankingRow from '../../components/market/RankingRow';
+import { useMarketSummary } from '../../components/market/useMarketSummary';
+import WatchlistBanner from '../../components/market/WatchlistBanner';
+import WatchlistRow from '../../components/market/WatchlistRow';
+import { ensureFirstRunDefaults } from '../../tasks/core/firstRun';
+import { runIsolated } from '../../tasks/core/runIsolated';
+import { refreshMarketSummary, refreshSentiment } from '../../tasks/market/refreshDashboard';
+import { refreshSparklines } from '../../tasks/market/refreshSparklines';
+import { space } from '../../theme';
+
+const TWO_COLUMN_MIN_WIDTH = 780;
+
+export default function MarketScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const openChart = useOpenChart();
+  const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH;
+  const [listName, setListName] = useState<MarketListName>('watchlist');
+  const watchlist = useAppSelector(state => state.watchlist);
+  const { exchange, summary, isStale } = useMarketSummary();
+
+  const isWatchlist = listName === 'watchlist';
+  const rows: (PairRef | Pair)[] = isWatchlist ? watchlist : (summary?.rankings[listName] ?? []);
+  const { visibleItems: pairs, onViewableItemsChanged } = useVisibleItems(
+    isWatchlist ? watchlist : [],
+  );
+  const refreshPrices = usePricePolling({ pairs });
+  usePolling(refreshSparklines(pairs), MINUTE_MS, pairs.map(getPairId).join());
+
+  const refreshAll = (): Promise<void> =>
+    dispatch(
+      runIsolated([
+        refreshPrices,
+        refreshSparklines(pairs),
+        refreshSentiment(),
+        refreshMarketSummary(exchange, { isManual: true }),
+        ensureFirstRunDefaults(),
+      ]),
+    );
+  const refreshControl = usePullToRefresh(refreshAll);
+
+  return (
+    <ScreenLayout isFullWidth={hasTwoColumns}>
+      <MarketHeader onRefresh={refreshAll} />
+      <View style={styles.columns}>
+        {hasTwoColumns && (
+          <View style={styles.column}>
+            <ScreenScrollView contentContainerStyle={styles.overview}>
+              <MarketOverview />
+            </ScreenScrollView>
+          </View>
+        )}
+        <View style={styles.column}>
+          <FlatList
+            data={rows}
+            keyExtractor={getPairId}
+            keyboardShouldPersistTaps="handled"
+            onViewableItemsChanged={onViewableItemsChanged}
+            refreshControl={refreshControl}
+            windowSize={7}
+            contentContainerStyle={styles.list}
+            ListHeaderComponent={
+              <View style={styles.listHeader}>
+                {!hasTwoColumns && <MarketOverview />}
+                <MarketListTabs listName={listName} onSelect={setListName} />
+                <WatchlistBanner pairs={pairs} onRetry={refreshAll} />
+              </View>
+            }
+            ListEmptyComponent={
+              isWatchlist ? <EmptyWatchlist /> : <EmptyRanking onRetry={refreshAll} />
+            }
+            ListFooterComponent={<AdFooter placement="market" />}
+            renderItem={({ item, index }) => (
+              <CardListItem isFirst={index === 0} isLast={index === rows.length - 1}>
+                {'lastPrice' in item ? (
+                  <RankingRow ticker={item} isStale={isStale} onPress={openChart} />
+                ) : (
+                  <WatchlistRow pair={item} onPress={openChart} />
+                )}
+              </CardListItem>
+            )}
+          />
+        </View>
+      </View>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  column: { flex: 1 },
+  overview: { paddingRight: 0 },
+  list: { paddingBottom: space.x4, paddingHorizontal: space.gutter },
+  listHeader: { gap: space.x2, marginBottom: space.x3 },
+});
