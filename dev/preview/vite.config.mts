@@ -1,0 +1,96 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { dirname, resolve } from 'node:path';
+import { transformAsync } from '@babel/core';
+import react from '@vitejs/plugin-react';
+import { defineConfig, type Plugin } from 'vite';
+
+const ROOT_DIRECTORY = import.meta.dirname;
+// The `.web.*` extensions are for the libraries' own browser builds; the project has no such file.
+const EXTENSIONS = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.mjs',
+  '.web.js',
+  '.tsx',
+  '.ts',
+  '.mjs',
+  '.js',
+  '.jsx',
+  '.json',
+];
+const WORKLET_PATH =
+  /\/(mobile\/src|dev\/preview|node_modules\/(react-native-(reanimated|worklets|gesture-handler)|reanimated-color-picker))\/.*\.[jt]sx?$/;
+const WORKLET_CODE = /worklet|react-native-reanimated|react-native-gesture-handler/;
+
+/** Without this transform, animated values never update. */
+function createWorkletsPlugin(): Plugin {
+  return {
+    name: 'worklets',
+    transform: {
+      filter: { id: WORKLET_PATH, code: WORKLET_CODE },
+      async handler(code, filename) {
+        const result = await transformAsync(code, {
+          filename,
+          babelrc: false,
+          configFile: false,
+          sourceMaps: true,
+          parserOpts: {
+            plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'],
+          },
+          plugins: [
+            ['react-native-worklets/plugin', { omitNativeOnlyData: true, disableSourceMaps: true }],
+          ],
+        });
+        return { code: result?.code ?? code, map: result?.map };
+      },
+    },
+  };
+}
+
+/** Vite resolves `require('*.png')` to a module object, but `Image` needs a URL. */
+function createRequiredImagePlugin(): Plugin {
+  return {
+    name: 'inline-required-images',
+    transform: {
+      filter: { id: /\/reanimated-color-picker\// },
+      handler: (code, filename) => ({
+        code: code.replace(/require\(['"]([^'"]+\.png)['"]\)/g, (_match, path: string) =>
+          JSON.stringify(
+            `data:image/png;base64,${readFileSync(resolve(dirname(filename), path), 'base64')}`,
+          ),
+        ),
+        map: null,
+      }),
+    },
+  };
+}
+
+export default defineConfig(({ mode }) => {
+  const define = { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' };
+  const pagePaths = readdirSync(ROOT_DIRECTORY)
+    .filter(name => name.endsWith('.html'))
+    .map(name => resolve(ROOT_DIRECTORY, name));
+  return {
+    root: ROOT_DIRECTORY,
+    plugins: [react(), createRequiredImagePlugin(), createWorkletsPlugin()],
+    define,
+    resolve: {
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+      extensions: EXTENSIONS,
+    },
+    optimizeDeps: {
+      rolldownOptions: {
+        resolve: { extensions: EXTENSIONS },
+        transform: { define },
+        plugins: [createRequiredImagePlugin(), createWorkletsPlugin()],
+      },
+    },
+    build: {
+      chunkSizeWarningLimit: 4000,
+      reportCompressedSize: false,
+      rolldownOptions: { input: pagePaths },
+    },
+    server: { host: '127.0.0.1' },
+    preview: { host: '127.0.0.1' },
+  };
+});

@@ -1,0 +1,37 @@
+import { expect, test } from './fixtures';
+
+test('acceptance 7: Market shows cached values with the stale banner in airplane mode', async ({
+  launcher,
+  page,
+  simulator,
+}) => {
+  const { app } = launcher;
+  simulator.setPrice('BTC', 69_412.5);
+  await launcher.openPage();
+  await app.getByText('69,412.50').waitFor();
+  await app.getByLabel(/Fear and greed index: \d+/).waitFor();
+  await app.getByText(/\d+% up/).waitFor();
+  await launcher.clickControl('Close app');
+  await page.getByLabel('Airplane mode').check();
+  await launcher.rebootDevice();
+
+  await launcher.clickControl('Open app');
+
+  await expect(app.getByText(/Binance prices stale since .*\d\d:\d\d/)).toBeVisible();
+  await expect(app.getByText('69,412.50')).toBeVisible();
+  await expect(app.getByLabel(/Fear and greed index: \d+/)).toContainText('Stale since');
+  await expect(app.getByRole('button', { name: /24h volume/ })).toContainText(/% up.*Stale since/);
+});
+
+test('dragging a row reorders the watchlist', async ({ preview, page }) => {
+  await preview.openPage();
+  await page.getByRole('button', { name: 'Edit watchlist' }).click();
+  const handle = await page.getByLabel('Reorder BTC/USDT').boundingBox();
+
+  await page.mouse.move(handle.x + 24, handle.y + 24);
+  await page.mouse.down();
+  await page.mouse.move(handle.x + 24, handle.y + 165, { steps: 20 });
+  await page.mouse.up();
+
+  await expect(page.getByLabel(/^Reorder/).nth(2)).toHaveAccessibleName('Reorder BTC/USDT');
+});
