@@ -5,10 +5,8 @@ import type { AppThunk, RootState } from '../../store/types';
 import { selectDisplayedConfig } from '../../store/widgets/selectors';
 import { selectWidgetData } from '../../store/widgets/selectWidgetData';
 import { storePlacedWidgets } from '../../store/widgets/widgetSessionSlice';
-import {
-  buildSetupDisplayList,
-  buildWidgetDisplayList,
-} from '../../widgets/buildWidgetDisplayList';
+import { buildSetupDisplayList } from '../../widgets/buildSetupDisplayList';
+import { buildWidgetDisplayList } from '../../widgets/buildWidgetDisplayList';
 import { detectMissingPhotos } from './widgetPhotos';
 
 const DRAW_QUEUE_KEY = 'drawWidgets';
