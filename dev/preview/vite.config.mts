@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
-import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
+import { createWorkletsPlugin } from './workletsPlugin.mts';
 
 const ROOT_DIRECTORY = import.meta.dirname;
 // The `.web.*` extensions are for the libraries' own browser builds; the project has no such file.
@@ -18,34 +18,6 @@ const EXTENSIONS = [
   '.jsx',
   '.json',
 ];
-const WORKLET_PATH =
-  /\/(mobile\/src|dev\/preview|node_modules\/(react-native-(reanimated|worklets|gesture-handler)|reanimated-color-picker))\/.*\.[jt]sx?$/;
-const WORKLET_CODE = /worklet|react-native-reanimated|react-native-gesture-handler/;
-
-/** Without this transform, animated values never update. */
-function createWorkletsPlugin(): Plugin {
-  return {
-    name: 'worklets',
-    transform: {
-      filter: { id: WORKLET_PATH, code: WORKLET_CODE },
-      async handler(code, filename) {
-        const result = await transformAsync(code, {
-          filename,
-          babelrc: false,
-          configFile: false,
-          sourceMaps: true,
-          parserOpts: {
-            plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'],
-          },
-          plugins: [
-            ['react-native-worklets/plugin', { omitNativeOnlyData: true, disableSourceMaps: true }],
-          ],
-        });
-        return { code: result?.code ?? code, map: result?.map };
-      },
-    },
-  };
-}
 
 /** Vite resolves `require('*.png')` to a module object, but `Image` needs a URL. */
 function createRequiredImagePlugin(): Plugin {
