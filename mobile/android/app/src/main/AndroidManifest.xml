@@ -45,7 +45,7 @@
         android:supportsRtl="false"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}"
-        tools:replace="android:allowBackup,android:supportsRtl">
+        tools:replace="android:supportsRtl">
 
         <activity
             android:name=".MainActivity"
