@@ -1,4 +1,5 @@
 import Big, { type BigSource } from 'big.js';
+import { isPriceStale, type PriceState } from '../prices/staleness';
 import type { AlertCondition, PriceAlert } from './priceAlert';
 
 const HALF_PROXIMITY_DISTANCE_PCT = 5;
@@ -12,6 +13,12 @@ export function isTargetReached({ condition, target }: AlertTarget, price: numbe
   const roundedTarget = Number(target);
   const difference = price === roundedTarget ? new Big(price).cmp(target) : price - roundedTarget;
   return condition === 'above' ? difference >= 0 : difference <= 0;
+}
+
+/** Returns null unless the price is current enough to derive a condition from. */
+export function getLivePrice(priceState: PriceState, now: number): number | null {
+  const { ticker, isUnavailable } = priceState;
+  return ticker && !isUnavailable && !isPriceStale(priceState, now) ? ticker.lastPrice : null;
 }
 
 /** Returns null when `target` equals `price`. */

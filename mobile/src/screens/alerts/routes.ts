@@ -1,3 +1,5 @@
 import type { AreaScreens } from '../../config/routes';
+import AlertFormScreen from './AlertFormScreen';
+import AlertsScreen from './AlertsScreen';
 
-export const alertScreens: AreaScreens = {};
+export const alertScreens: AreaScreens = { Alerts: AlertsScreen, AlertForm: AlertFormScreen };
