@@ -72,7 +72,11 @@ function AlertCard({ alert }: Props): ReactElement {
             style={styles.rearm}
           />
         ) : (
-          <ToggleSwitch label={alertName} isOn={!isOff} onChange={isOff ? rearmAlert : turnOffAlert} />
+          <ToggleSwitch
+            label={alertName}
+            isOn={!isOff}
+            onChange={isOff ? rearmAlert : turnOffAlert}
+          />
         )}
       </View>
       <AlertStatus alert={alert} />

@@ -87,7 +87,10 @@ export default function AlertForm({ alert, initialPair, initialTarget }: Props):
     setPair(selectedPair);
   }
 
-  async function saveAndClose(change: Parameters<typeof saveChange>[0], text: string): Promise<boolean> {
+  async function saveAndClose(
+    change: Parameters<typeof saveChange>[0],
+    text: string,
+  ): Promise<boolean> {
     const isSaved = await saveChange(change);
     if (isSaved) {
       closeForm();
@@ -114,7 +117,10 @@ export default function AlertForm({ alert, initialPair, initialTarget }: Props):
         />
       }
     >
-      <ScreenHeader title={t(alert ? 'alerts.form.editTitle' : 'alerts.newAlert')} onClose={navigation.goBack}>
+      <ScreenHeader
+        title={t(alert ? 'alerts.form.editTitle' : 'alerts.newAlert')}
+        onClose={navigation.goBack}
+      >
         {alert && (
           <SavedAlertActions
             alert={alert}

@@ -27,7 +27,9 @@ export default function AlertPairRow({ pair, onSelect }: Props): ReactElement {
       return <AlertFlag icon={TriangleAlert} label={t('common.pairUnavailable')} />;
     }
     if (!ticker) {
-      return hasFetchFailed ? null : <Skeleton width="25%" height={textStyles.bodyMedium.lineHeight} />;
+      return hasFetchFailed ? null : (
+        <Skeleton width="25%" height={textStyles.bodyMedium.lineHeight} />
+      );
     }
     const { lastPrice, change24hPct, changeBasis } = ticker;
     return (

@@ -43,7 +43,10 @@ export default function DirectionField({ control, pair }: Props): ReactElement {
       </ThemedText>
       <ChipGroup
         label={t('alerts.form.direction.title')}
-        options={ALERT_CONDITIONS.map(value => ({ value, label: t(`alerts.form.direction.${value}`) }))}
+        options={ALERT_CONDITIONS.map(value => ({
+          value,
+          label: t(`alerts.form.direction.${value}`),
+        }))}
         selectedValue={field.value}
         onSelect={field.onChange}
       />

@@ -19,7 +19,11 @@ export default function SavedAlertActions({ alert, onTurnOff, onDelete }: Props)
       {alert.state === 'triggered' && (
         <CircleButton icon={BellOff} label={t('alerts.form.turnOff')} onPress={onTurnOff} />
       )}
-      <CircleButton icon={Trash2} label={t('alerts.form.delete')} onPress={() => setIsConfirming(true)} />
+      <CircleButton
+        icon={Trash2}
+        label={t('alerts.form.delete')}
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <ConfirmSheet
           title={t('alerts.deleteConfirmation.title')}

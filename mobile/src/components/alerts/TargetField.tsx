@@ -29,7 +29,12 @@ function computeFontSize(text: string, currency: string, rowWidth: number): numb
   );
 }
 
-export default function TargetField({ control, currency, placeholder, children }: Props): ReactElement {
+export default function TargetField({
+  control,
+  currency,
+  placeholder,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'target' });
   const { width: windowWidth, fontScale } = useWindowDimensions();
@@ -39,7 +44,10 @@ export default function TargetField({ control, currency, placeholder, children }
   const fontSize = computeFontSize(shownText, currency, rowWidth / fontScale);
   const { error } = fieldState;
   return (
-    <Card variant="headline" style={[styles.card, isFocused && styles.focused, error && styles.invalid]}>
+    <Card
+      variant="headline"
+      style={[styles.card, isFocused && styles.focused, error && styles.invalid]}
+    >
       <ThemedText variant="labelMedium" color="textSecondary" align="center">
         {t('alerts.form.target')}
       </ThemedText>
@@ -77,7 +85,13 @@ export default function TargetField({ control, currency, placeholder, children }
         />
       </View>
       {error ? (
-        <ThemedText role="alert" aria-live="polite" variant="labelMedium" color="negative" align="center">
+        <ThemedText
+          role="alert"
+          aria-live="polite"
+          variant="labelMedium"
+          color="negative"
+          align="center"
+        >
           {error.message}
         </ThemedText>
       ) : (

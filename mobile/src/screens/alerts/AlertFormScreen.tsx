@@ -26,7 +26,11 @@ export default function AlertFormScreen({
 
   if (initialPair && !isRefused) {
     return (
-      <AlertForm alert={alert} initialPair={initialPair} initialTarget={alert?.target ?? params?.target} />
+      <AlertForm
+        alert={alert}
+        initialPair={initialPair}
+        initialTarget={alert?.target ?? params?.target}
+      />
     );
   }
 
@@ -52,7 +56,9 @@ export default function AlertFormScreen({
           action={{ label: t('alerts.form.choosePair'), onPress: () => setIsPickerOpen(true) }}
         />
       )}
-      {isPickerOpen && <PairPicker onSelect={setInitialPair} onClose={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && (
+        <PairPicker onSelect={setInitialPair} onClose={() => setIsPickerOpen(false)} />
+      )}
     </ScreenLayout>
   );
 }
