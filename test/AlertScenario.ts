@@ -65,14 +65,17 @@ class AlertScenario {
     let unblockResponses;
     const responseDelay = new Promise(resolve => (unblockResponses = resolve));
     const fetchCandles = this.market.fetchCandles.bind(this.market);
-    this.market.fetchCandles = (...parameters) => responseDelay.then(() => fetchCandles(...parameters));
+    this.market.fetchCandles = (...parameters) =>
+      responseDelay.then(() => fetchCandles(...parameters));
     return unblockResponses;
   }
 }
 
 /** BTC trades at 69,900 until the first of `pricesByTime`, and holds each price until the next. */
 export async function startAlertScenario(pricesByTime: Record<string, number> = {}) {
-  const trades = Object.entries({ '01-01 00:00': 69_900, ...pricesByTime }).map(([time, price]) => ({ time: parseTime(time), price }));
+  const trades = Object.entries({ '01-01 00:00': 69_900, ...pricesByTime }).map(
+    ([time, price]) => ({ time: parseTime(time), price }),
+  );
   const market = new ReplayMarketSource(buildPairRef(), trades);
   jest.setSystemTime(parseTime('00:00'));
   const app = await startTestApp({ marketSources: buildExchangeRecord(() => market) });

@@ -20,7 +20,10 @@ describe('a target crossed between polls', () => {
     await scenario.runCycleAt('12:30');
 
     expect(scenario.notifications).toMatchObject([
-      { title: 'BTC/USDT rose to 70,000.00', body: 'Reached 70,000.00 at 12:07 · Now 69,950.00 on Binance' },
+      {
+        title: 'BTC/USDT rose to 70,000.00',
+        body: 'Reached 70,000.00 at 12:07 · Now 69,950.00 on Binance',
+      },
     ]);
   });
 
@@ -48,7 +51,9 @@ describe('a target crossed between polls', () => {
 
     await scenario.runCycleAt('12:15');
 
-    expect(scenario.notifications).toMatchObject([{ body: 'Reached 70,020.00 at 12:04 · Now 70,400.00 on Binance' }]);
+    expect(scenario.notifications).toMatchObject([
+      { body: 'Reached 70,020.00 at 12:04 · Now 70,400.00 on Binance' },
+    ]);
   });
 
   test('is reported by the first cycle after quiet hours', async () => {
@@ -60,7 +65,9 @@ describe('a target crossed between polls', () => {
 
     await scenario.runCycleAt('01-09 07:00');
 
-    expect(scenario.notifications).toMatchObject([{ body: 'Reached 70,100.00 at 03:12 · Now 69,800.00 on Binance' }]);
+    expect(scenario.notifications).toMatchObject([
+      { body: 'Reached 70,100.00 at 03:12 · Now 69,800.00 on Binance' },
+    ]);
   });
 
   test('is reported by the first cycle after an offline period', async () => {
@@ -84,7 +91,9 @@ describe('a target crossed between polls', () => {
 
       await scenario.runCycleAt(restartTime);
 
-      expect(scenario.notifications).toMatchObject([{ body: 'Reached 70,100.00 at Jan 9, 03:12 · Now 69,800.00 on Binance' }]);
+      expect(scenario.notifications).toMatchObject([
+        { body: 'Reached 70,100.00 at Jan 9, 03:12 · Now 69,800.00 on Binance' },
+      ]);
     },
   );
 
@@ -96,7 +105,9 @@ describe('a target crossed between polls', () => {
     await scenario.runCycleAt('01-09 09:00');
 
     expect(scenario.notifications).toMatchObject([
-      { body: 'Reached 70,100.00 between Jan 8, 13:00 and Jan 8, 13:15 · Now 69,800.00 on Binance' },
+      {
+        body: 'Reached 70,100.00 between Jan 8, 13:00 and Jan 8, 13:15 · Now 69,800.00 on Binance',
+      },
     ]);
   });
 });
@@ -126,12 +137,20 @@ describe('the arming candle', () => {
   });
 
   test('is examined in one-minute candles after a long gap', async () => {
-    const scenario = await startAlertScenario({ '12:02': 70_300, '12:03': 69_900, '12:08': 70_100, '12:09': 69_900 });
+    const scenario = await startAlertScenario({
+      '12:02': 70_300,
+      '12:03': 69_900,
+      '12:08': 70_100,
+      '12:09': 69_900,
+    });
     await scenario.armAt('12:05');
 
     await scenario.runCycleAt('01-15 09:00');
 
-    expect(scenario.alert.trigger.crossing).toMatchObject({ price: 70_100, earliestTime: parseTime('12:08') });
+    expect(scenario.alert.trigger.crossing).toMatchObject({
+      price: 70_100,
+      earliestTime: parseTime('12:08'),
+    });
   });
 
   test('fires on its close', async () => {
@@ -146,20 +165,31 @@ describe('the arming candle', () => {
   test.each([
     ['the 24h range', {}],
     ['the candle itself', { ...EARLIER_HIGH, '12:00:01': 69_910 }],
-  ])('fires on its high once %s has excluded a high from before arming', async (_source, earlierPrices) => {
-    const scenario = await startAlertScenario({ ...earlierPrices, '12:00:40': 70_100, '12:00:45': 69_900 });
-    await scenario.armAt('12:00:10');
-    await scenario.pollAt('12:00:15');
+  ])(
+    'fires on its high once %s has excluded a high from before arming',
+    async (_source, earlierPrices) => {
+      const scenario = await startAlertScenario({
+        ...earlierPrices,
+        '12:00:40': 70_100,
+        '12:00:45': 69_900,
+      });
+      await scenario.armAt('12:00:10');
+      await scenario.pollAt('12:00:15');
 
-    await scenario.runCycleAt('12:15');
+      await scenario.runCycleAt('12:15');
 
-    expect(scenario.alert.state).toBe('triggered');
-  });
+      expect(scenario.alert.state).toBe('triggered');
+    },
+  );
 });
 
 describe('lastEvaluatedAt', () => {
   test('advances over closed candles only', async () => {
-    const scenario = await startAlertScenario({ ...EARLIER_HIGH, '12:14': 69_910, '12:15': 69_920 });
+    const scenario = await startAlertScenario({
+      ...EARLIER_HIGH,
+      '12:14': 69_910,
+      '12:15': 69_920,
+    });
     await scenario.armAt('12:00');
 
     await scenario.runCycleAt('12:15:30');
@@ -170,7 +200,9 @@ describe('lastEvaluatedAt', () => {
   test('does not advance when the candle request fails', async () => {
     const scenario = await startAlertScenario({ ...EARLIER_HIGH, '12:14': 69_910 });
     await scenario.armAt('12:00');
-    jest.spyOn(scenario.market, 'fetchCandles').mockRejectedValue(new MarketSourceError('server', 'HTTP 503'));
+    jest
+      .spyOn(scenario.market, 'fetchCandles')
+      .mockRejectedValue(new MarketSourceError('server', 'HTTP 503'));
 
     await scenario.runCycleAt('12:15');
 
@@ -180,7 +212,9 @@ describe('lastEvaluatedAt', () => {
   test('lets the next cycle cover the gap of a failed candle request', async () => {
     const scenario = await startAlertScenario({ '12:07': 70_000, '12:08': 69_950 });
     await scenario.armAt('12:00');
-    jest.spyOn(scenario.market, 'fetchCandles').mockRejectedValueOnce(new MarketSourceError('server', 'HTTP 503'));
+    jest
+      .spyOn(scenario.market, 'fetchCandles')
+      .mockRejectedValueOnce(new MarketSourceError('server', 'HTTP 503'));
     await scenario.runCycleAt('12:15');
 
     await scenario.runCycleAt('12:30');
@@ -189,10 +223,17 @@ describe('lastEvaluatedAt', () => {
   });
 
   test('does not advance past an arming candle whose finer candles failed to load', async () => {
-    const scenario = await startAlertScenario({ '12:07': 70_000, '12:08': 69_950, '19:00': 69_900 });
+    const scenario = await startAlertScenario({
+      '12:07': 70_000,
+      '12:08': 69_950,
+      '19:00': 69_900,
+    });
     await scenario.armAt('12:05');
     const fetchCandles = scenario.market.fetchCandles.bind(scenario.market);
-    jest.spyOn(scenario.market, 'fetchCandles').mockImplementationOnce(fetchCandles).mockRejectedValueOnce(new MarketSourceError('server', 'HTTP 503'));
+    jest
+      .spyOn(scenario.market, 'fetchCandles')
+      .mockImplementationOnce(fetchCandles)
+      .mockRejectedValueOnce(new MarketSourceError('server', 'HTTP 503'));
 
     await scenario.runCycleAt('20:00');
 
@@ -259,7 +300,9 @@ describe('candle requests', () => {
     const app = await startTestApp();
     for (const base of ['BTC', 'ETH', 'SOL', 'XRP', 'DOGE']) {
       app.markets.binance.setTicker({ base, high24h: 70_500 });
-      await app.saveChange(upsertAlert(buildPriceAlert({ id: base, pair: buildPairRef({ base }) })));
+      await app.saveChange(
+        upsertAlert(buildPriceAlert({ id: base, pair: buildPairRef({ base }) })),
+      );
     }
     app.markets.binance.fetchCandles.mockReturnValue(new Promise(() => {}));
 
@@ -307,6 +350,9 @@ describe('a slow candle request', () => {
     unblockResponses();
     await cycle;
 
-    expect(scenario.alert.trigger).toMatchObject({ crossing: { latestTime: parseTime('12:04') }, isNotificationPending: false });
+    expect(scenario.alert.trigger).toMatchObject({
+      crossing: { latestTime: parseTime('12:04') },
+      isNotificationPending: false,
+    });
   });
 });

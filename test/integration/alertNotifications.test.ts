@@ -41,7 +41,9 @@ test('does not notify again when the app is opened', async () => {
 test('posts one notification for each of two alerts that trigger in one cycle', async () => {
   const app = await startWithAlert();
   const pair = buildPairRef({ exchange: 'okx', base: 'ETH' });
-  await app.saveChange(upsertAlert(buildPriceAlert({ id: 'alert-2', pair, condition: 'below', target: '3100' })));
+  await app.saveChange(
+    upsertAlert(buildPriceAlert({ id: 'alert-2', pair, condition: 'below', target: '3100' })),
+  );
 
   await app.runCycle();
 
@@ -78,7 +80,9 @@ test('fires a target of 0.0000000031 at that price', async () => {
 
   await app.runCycle();
 
-  expect(app.device.notifier.history).toMatchObject([{ title: 'BABYDOGE/USDT rose to 0.0000000031' }]);
+  expect(app.device.notifier.history).toMatchObject([
+    { title: 'BABYDOGE/USDT rose to 0.0000000031' },
+  ]);
 });
 
 test('posts once across overlapping cycles', async () => {
@@ -130,7 +134,9 @@ test('leaves the alert triggered when permission blocks its notification', async
 
   await app.runCycle();
 
-  expect(app.state.alerts).toMatchObject([{ state: 'triggered', trigger: { isNotificationPending: false } }]);
+  expect(app.state.alerts).toMatchObject([
+    { state: 'triggered', trigger: { isNotificationPending: false } },
+  ]);
 });
 
 test('fires after trading of an unavailable pair resumes', async () => {

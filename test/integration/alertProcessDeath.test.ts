@@ -18,7 +18,10 @@ const priceArbitrary = fc.integer({ min: 90, max: 110 });
 const scenarioArbitrary = fc.record({
   // One price every 5 minutes, so that two in three are never seen by a poll.
   prices: fc.array(priceArbitrary, { minLength: 9, maxLength: 9 }),
-  targets: fc.uniqueArray(priceArbitrary.filter(price => price !== START_PRICE), { minLength: 1, maxLength: 4 }),
+  targets: fc.uniqueArray(
+    priceArbitrary.filter(price => price !== START_PRICE),
+    { minLength: 1, maxLength: 4 },
+  ),
   clockOffsetMin: fc.constantFrom(0, 5, -5),
   overlappingCycleCount: fc.integer({ min: 1, max: 2 }),
 });
@@ -55,13 +58,20 @@ function startInterruptibleProcess(device, marketSources, isFatalStep) {
     notifier: interceptMethod(device.notifier, 'postNotification'),
   });
   return {
-    runCycle: () => Promise.race([runtime.runBackgroundEvent({ type: 'refresh', trigger: 'periodic' }), termination]),
+    runCycle: () =>
+      Promise.race([
+        runtime.runBackgroundEvent({ type: 'refresh', trigger: 'periodic' }),
+        termination,
+      ]),
     isTerminated: () => isTerminated,
   };
 }
 
 /** Runs each cycle in a new process, and terminates the one that reaches `fatalStepNumber`. */
-async function runScenario({ prices, targets, clockOffsetMin, overlappingCycleCount }, fatalStepNumber) {
+async function runScenario(
+  { prices, targets, clockOffsetMin, overlappingCycleCount },
+  fatalStepNumber,
+) {
   const trades = [START_PRICE, ...prices].map((price, index) => ({
     time: START_TIME + index * 5 * MINUTE_MS - SECOND_MS,
     price,
@@ -76,12 +86,18 @@ async function runScenario({ prices, targets, clockOffsetMin, overlappingCycleCo
   const store = await startHeadlessRuntime(device, { marketSources }).getStore();
   for (const target of targets) {
     const condition = target > START_PRICE ? 'above' : 'below';
-    await store.dispatch(armAlert(buildPriceAlert({ id: `${target}`, target: `${target}`, condition })));
+    await store.dispatch(
+      armAlert(buildPriceAlert({ id: `${target}`, target: `${target}`, condition })),
+    );
   }
 
   async function runCycles(minute, isFatalStep) {
     jest.setSystemTime(START_TIME + minute * MINUTE_MS - market.clockOffsetMs);
-    const { runCycle, isTerminated } = startInterruptibleProcess(device, marketSources, isFatalStep);
+    const { runCycle, isTerminated } = startInterruptibleProcess(
+      device,
+      marketSources,
+      isFatalStep,
+    );
     await Promise.all(Array.from({ length: overlappingCycleCount }, runCycle));
     if (!isTerminated()) {
       // The user dismisses everything, so that a later post of the same id counts as a duplicate.
@@ -102,13 +118,18 @@ test('neither loses nor doubles an alert when the process dies at any write or p
   const property = fc.asyncProperty(scenarioArbitrary, async scenario => {
     const high = Math.max(START_PRICE, ...scenario.prices);
     const low = Math.min(START_PRICE, ...scenario.prices);
-    const expectedTargets = scenario.targets.filter(target => target >= low && target <= high).sort();
+    const expectedTargets = scenario.targets
+      .filter(target => target >= low && target <= high)
+      .sort();
     const { stepCount } = await runScenario(scenario, Infinity);
     expect(stepCount).toBeGreaterThan(2 * expectedTargets.length);
 
     for (let stepNumber = 1; stepNumber <= stepCount; stepNumber += 1) {
       const { notifiedTargets } = await runScenario(scenario, stepNumber);
-      expect({ stepNumber, notifiedTargets }).toEqual({ stepNumber, notifiedTargets: expectedTargets });
+      expect({ stepNumber, notifiedTargets }).toEqual({
+        stepNumber,
+        notifiedTargets: expectedTargets,
+      });
     }
   });
 

@@ -10,6 +10,7 @@ test.each([
   [{ high24h: 69_999.99 }, 'outsideRange'],
   [{ high24h: 70_000 }, 'needsCandles'],
   [{ high24h: null }, 'needsCandles'],
+  [{ high24h: 69_950, isRangeApproximate: true }, 'needsCandles'],
   [{ high24h: 69_950, exchangeTime: 24 * HOUR_MS }, 'needsCandles'],
 ])('evaluates ticker %j against above 70,000 as %s', (tickerOverrides, expectedKind) => {
   const alert = buildPriceAlert({ armedAt: 0 });

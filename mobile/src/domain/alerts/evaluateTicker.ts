@@ -26,7 +26,8 @@ export function evaluateTicker({ alert, progress }: TrackedAlert, ticker: Pair):
     };
   }
   const extreme = alert.condition === 'above' ? ticker.high24h : ticker.low24h;
-  if (extreme === null || gapMs >= DAY_MS || isTargetReached(alert, extreme)) {
+  const coversGap = extreme !== null && !ticker.isRangeApproximate && gapMs < DAY_MS;
+  if (!coversGap || isTargetReached(alert, extreme)) {
     return { kind: 'needsCandles' };
   }
   return {

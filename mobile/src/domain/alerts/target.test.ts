@@ -27,6 +27,9 @@ test.each([
   [3.1e-9, 1, 10, '0.0000000032'],
   [3.1e-9, -1, 10, '0.000000003'],
   [0.01, -10, 2, '0.009'],
-])('computeShortcutTarget for price %d, %d percent and %d decimals is %s', (price, changePct, decimals, expected) => {
-  expect(computeShortcutTarget(price, changePct, decimals).toFixed()).toBe(expected);
-});
+])(
+  'computeShortcutTarget for price %d, %d percent and %d decimals is %s',
+  (price, changePct, decimals, expected) => {
+    expect(computeShortcutTarget(price, changePct, decimals).toFixed()).toBe(expected);
+  },
+);

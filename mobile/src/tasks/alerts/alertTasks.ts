@@ -17,7 +17,7 @@ export const alertTasks: FeatureTasks = {
     return dispatch(postPendingNotifications());
   },
   handleBackgroundEvent: event => async dispatch => {
-    if (event.type === 'systemChanged') {
+    if (event.type === 'systemChanged' && event.isClockSet) {
       await dispatch(saveChange(discardLocalArmingTimes()));
     }
     await dispatch(postPendingNotifications());
