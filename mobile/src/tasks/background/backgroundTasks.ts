@@ -38,7 +38,7 @@ export function createBackgroundTasks(features: FeatureTasks[]): FeatureTasks {
       return dispatch(publishSchedule(features));
     },
 
-    handleBackgroundEvent: event => dispatch => {
+    finishBackgroundEvent: event => dispatch => {
       const isSystemEvent = event.type === 'systemChanged';
       if (isSystemEvent) {
         dispatch(discardSystemGap(features));
