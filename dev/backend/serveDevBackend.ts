@@ -83,6 +83,16 @@ function addOverrideHook(
   });
 }
 
+function addBrowserSupport(server: FastifyInstance): void {
+  server.register(cors, { exposedHeaders: ['ETag'] });
+  // A response in the browser's cache would hide the effect of a control for a minute.
+  server.addHook('onSend', async (request, reply) => {
+    if (request.headers.origin) {
+      reply.header('cache-control', 'no-store');
+    }
+  });
+}
+
 /** Adds CORS, the controls and push collection to `implementation`, and listens on loopback. */
 export async function serveDevBackend(
   implementation: BackendImplementation,
@@ -94,7 +104,7 @@ export async function serveDevBackend(
   const overrides: Overrides = { isFeedEnabled: true, isCoverageEnabled: true, routeFailures: {} };
   const controls = createControls(implementation, environment, overrides);
 
-  server.register(cors, { exposedHeaders: ['ETag'] });
+  addBrowserSupport(server);
   addOverrideHook(implementation, overrides);
   addPushMessagesRoute(server, pushGateway);
   for (const [name, control] of Object.entries(controls)) {

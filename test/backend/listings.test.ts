@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '@goldwick/market-data';
+import { createMarketSource, DAY_MS, MINUTE_MS } from '@goldwick/market-data';
 import { checkListings } from '../../backend/src/services/checkListings';
 import { PUSH_QUEUE_NAME } from '../../backend/src/services/pushDelivery';
 import { setUpTestBackend } from './TestBackend';
@@ -30,6 +30,41 @@ test('serves a new token with its pair and detection time', async () => {
       listedAt: '2027-01-09T12:00:00.000Z',
     },
   ]);
+});
+
+describe('a pair that OKX has announced', () => {
+  function checkWithState(state: 'preopen' | 'live' | null) {
+    const buildRow = (baseCcy: string, rowState: string) => ({
+      instId: `${baseCcy}-USDT`,
+      baseCcy,
+      quoteCcy: 'USDT',
+      tickSz: '0.01',
+      state: rowState,
+    });
+    const data = [buildRow('AAA', 'live'), ...(state ? [buildRow('ZZZ', state)] : [])];
+    backend.setUpstreamBody(
+      '/api/v5/public/instruments?instType=SPOT',
+      JSON.stringify({ code: '0', data }),
+    );
+    return backend.checkListings('okx');
+  }
+
+  beforeEach(async () => {
+    const { marketSources } = backend.context.upstreams;
+    marketSources.okx = createMarketSource('okx', { baseUrl: backend.upstreamUrl });
+    await checkWithState(null);
+    await checkWithState('preopen');
+  });
+
+  test('is not listed before it trades', async () => {
+    expect((await backend.getJson('/listings')).listings).toEqual([]);
+  });
+
+  test('is listed when it starts trading', async () => {
+    await checkWithState('live');
+
+    expect((await backend.getJson('/listings')).listings).toMatchObject([{ base: 'ZZZ' }]);
+  });
 });
 
 test('drops a listing from the feed after 30 days', async () => {
