@@ -24,7 +24,7 @@ export default function ModalWindow({ animation, onClose, children }: Props): Re
       animationType={isMotionReduced ? 'none' : animation}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.root}>
+      <GestureHandlerRootView tabIndex={-1} style={styles.root}>
         <SafeAreaProvider>
           <TabBarEdgeContext value={null}>{children}</TabBarEdgeContext>
         </SafeAreaProvider>

@@ -31,34 +31,36 @@ function removeSeparators(text: string): string {
   return text.toUpperCase().replace(/[\s/_:.$–-]/g, '');
 }
 
-function createRankLookup(values: readonly string[]): (value: string) => number {
-  const ranks = new Map(values.map((value, index) => [value, index]));
-  return value => ranks.get(value) ?? values.length;
+/** A stable sort in linear time, by the index of each item's key in `orderedKeys`. Others go last. */
+function orderByKeys<Item>(
+  items: readonly Item[],
+  orderedKeys: readonly string[],
+  getKey: (item: Item) => string,
+): Item[] {
+  const groups = new Map(orderedKeys.map((key): [string, Item[]] => [key, []]));
+  const otherItems: Item[] = [];
+  for (const item of items) {
+    (groups.get(getKey(item)) ?? otherItems).push(item);
+  }
+  return [...groups.values(), otherItems].flat();
 }
 
 export function buildSymbolSearchIndex<Item extends SymbolInfo>(
   items: readonly Item[],
   { popularCoins, preferredQuotes, findCoinName }: IndexOptions,
 ): SymbolSearchIndex<Item> {
-  const getCoinRank = createRankLookup(popularCoins);
-  const getQuoteRank = createRankLookup(preferredQuotes);
-  const getAlphabeticalRank = createRankLookup([...new Set(items.map(item => item.base))].sort());
-  return items
-    .map(item => ({
-      item,
-      base: removeSeparators(item.base),
-      pairName: removeSeparators(item.base + item.quote),
-      coinName: removeSeparators(findCoinName(item.base) ?? ''),
-      coinRank: getCoinRank(item.base),
-      alphabeticalRank: getAlphabeticalRank(item.base),
-      quoteRank: getQuoteRank(item.quote),
-    }))
-    .sort(
-      (first, second) =>
-        first.coinRank - second.coinRank ||
-        first.alphabeticalRank - second.alphabeticalRank ||
-        first.quoteRank - second.quoteRank,
-    );
+  const alphabeticalCoins = [...new Set(items.map(item => item.base))].sort();
+  const itemsByCoin = orderByKeys(
+    items,
+    [...popularCoins, ...alphabeticalCoins],
+    item => item.base,
+  );
+  return orderByKeys(itemsByCoin, preferredQuotes, item => item.quote).map(item => ({
+    item,
+    base: removeSeparators(item.base),
+    pairName: removeSeparators(item.base + item.quote),
+    coinName: removeSeparators(findCoinName(item.base) ?? ''),
+  }));
 }
 
 export function searchSymbols<Item>(index: SymbolSearchIndex<Item>, queryText: string): Item[] {
