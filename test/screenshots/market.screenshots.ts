@@ -23,7 +23,7 @@ test('market', async ({ preview, page }) => {
 
 test('market on an offline first run', async ({ preview, page }) => {
   await page.route(
-    url => !url.href.startsWith(process.env.PREVIEW_URL) && !url.pathname.startsWith('/control'),
+    url => !url.href.startsWith(process.env.PREVIEW_URL) && !url.pathname.includes('/control/'),
     route => route.abort(),
   );
   await preview.openPage();
