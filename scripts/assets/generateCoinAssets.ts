@@ -18,9 +18,12 @@ const ICON_PATH_OVERRIDES: Record<string, string | null> = {
   APE: null,
   APT: 'networks/background/aptos',
   ARB: 'networks/background/arbitrum-one',
+  HYPE: 'networks/background/hyper-evm',
+  INJ: 'networks/background/injective',
   RENDER: 'tokens/background/RNDR',
   STX: 'networks/background/stacks',
   TAO: null,
+  TON: 'networks/background/ton',
 };
 
 /** Coins drawn as their white mark on this colour, because the packaged logo is illegible at 14 dp. */

@@ -11,7 +11,7 @@ export default function WidgetSheet(): ReactElement {
         <section key={title} aria-label={title} className={backdrop}>
           <h2>{title}</h2>
           {figures.map(({ caption, displayList }) => (
-            <figure key={caption}>
+            <figure key={caption} aria-label={caption}>
               <figcaption>{caption}</figcaption>
               <DisplayListView
                 displayList={displayList}

@@ -93,6 +93,10 @@ export function buildSheetSections(): SheetSection[] {
     { title: 'default sizes', figures: buildSizeFigures(style => WIDGET_SIZES[style].defaultSize) },
     { title: 'smallest sizes', figures: buildSizeFigures(style => WIDGET_SIZES[style].minSize) },
     { title: 'largest sizes', figures: buildSizeFigures(() => ({ width: 420, height: 600 })) },
+    {
+      title: 'tall portrait row',
+      figures: buildSizeFigures(style => ({ ...WIDGET_SIZES[style].defaultSize, height: 110 })),
+    },
     { title: 'landscape sizes', figures: buildSizeFigures(getLandscapeSize) },
     { title: 'one landscape row', figures: buildSizeFigures(() => ({ width: 620, height: 60 })) },
     { title: 'customization', figures: customizedFigures },

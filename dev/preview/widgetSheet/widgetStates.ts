@@ -47,7 +47,7 @@ function buildPriceStates(pairCount: number): WidgetStates {
     },
     paused: PAUSED,
     'title, change since 00:00 UTC': {
-      config: { title: 'To the moon 🚀 月へ', exchange: 'kraken' },
+      config: { title: '長期保有 Long-term hold', exchange: 'kraken' },
       data: { prices: buildSamplePrices(pairCount, { changeBasis: 'utcDay', exchange: 'kraken' }) },
     },
     'in EUR, USDT depegged': {

@@ -1,6 +1,7 @@
 import type { DisplayList, SizeDp } from '../domain/displayList';
 import type { WidgetConfig, WidgetStyle } from '../domain/widgetConfig';
 import { WIDGET_SIZES } from '../domain/widgetSizes';
+import { clampWidgetSize } from './clampWidgetSize';
 import { drawContent, drawFrame, getContentArea } from './parts/frame';
 import { buildCompactContent } from './styles/compact';
 import { buildGlassContent } from './styles/glass';
@@ -17,8 +18,6 @@ import { getWidgetColors } from './widgetTheme';
 /** Below this height, the 48 dp bottom corners would overlap the settings corner. */
 const MIN_BOTTOM_TARGET_HEIGHT = 96;
 const MAX_CONTENT_SCALE = 2.2;
-/** The least height of a landscape cell. The compact style's own minimum is lower. */
-const MIN_LAYOUT_HEIGHT = 48;
 
 const CONTENT_BUILDERS: Record<WidgetStyle, (context: WidgetContext) => WidgetContent> = {
   standard: buildStandardContent,
@@ -30,15 +29,6 @@ const CONTENT_BUILDERS: Record<WidgetStyle, (context: WidgetContext) => WidgetCo
   wallet: buildWalletContent,
   portfolioPro: buildPortfolioProContent,
 };
-
-/** Launchers can report less than the provider's minimum, or 0. The host scales the larger list to fit. */
-function clampSize(style: WidgetStyle, { width, height }: SizeDp): SizeDp {
-  const { minSize } = WIDGET_SIZES[style];
-  return {
-    width: Math.max(width, minSize.width),
-    height: Math.max(height, Math.min(minSize.height, MIN_LAYOUT_HEIGHT)),
-  };
-}
 
 /** The content grows in steps of 10% once both dimensions exceed the style's default size. */
 function getContentScale(style: WidgetStyle, { width, height }: SizeDp): number {
@@ -54,9 +44,9 @@ export function buildWidgetDisplayList(
 ): DisplayList {
   const { style, appearance } = widgetConfig;
   const { t } = widgetData.localization;
-  const size = clampSize(style, sizeDp);
-  const area = getContentArea(appearance, size);
+  const size = clampWidgetSize(style, sizeDp);
   const scale = getContentScale(style, size);
+  const area = getContentArea(appearance, size, scale);
   const hasBottomTargets = size.height >= MIN_BOTTOM_TARGET_HEIGHT;
   const { node, accessibilityLabels, tapActions } = CONTENT_BUILDERS[style]({
     ...widgetData,

@@ -18,8 +18,8 @@ export const PHOTO_SCRIM_OPACITY = 0.6;
 export const FAINT_OPACITY = 0.1;
 
 const MIN_OPAQUE_PERCENT = 50;
-/** The wallpaper is unknown. Assuming a mid-dark one gives light text, like the launcher's own labels. */
-const ASSUMED_WALLPAPER = '#62626A';
+/** The wallpaper is unknown, so it is assumed to be a mid-tone on the same side as the chosen colour. */
+const ASSUMED_WALLPAPERS = { dark: '#62626A', light: '#B4B4B4' };
 const SECONDARY_TEXT_ON_LIGHT = '#5A676C';
 
 export type WidgetColors = {
@@ -36,13 +36,15 @@ export function isMostlyTransparent({ opacity }: WidgetAppearance): boolean {
   return opacity < MIN_OPAQUE_PERCENT;
 }
 
-function getSurfaceColor(appearance: WidgetAppearance): string {
+export function getSurfaceColor(appearance: WidgetAppearance): string {
   if (appearance.photoFileName !== null) {
     return blendColors(WHITE, BLACK, PHOTO_SCRIM_OPACITY);
   }
+  const { bgColor, opacity } = appearance;
+  const wallpaper = isLightColor(bgColor) ? ASSUMED_WALLPAPERS.light : ASSUMED_WALLPAPERS.dark;
   return isMostlyTransparent(appearance)
-    ? ASSUMED_WALLPAPER
-    : blendColors(ASSUMED_WALLPAPER, appearance.bgColor, appearance.opacity / 100);
+    ? wallpaper
+    : blendColors(wallpaper, bgColor, opacity / 100);
 }
 
 export function getWidgetColors(appearance: WidgetAppearance): WidgetColors {

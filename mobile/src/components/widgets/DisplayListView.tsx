@@ -1,4 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import { isVisibleAt, type DisplayList } from '../../domain/displayList';
 import CommandImage from './displayList/CommandImage';
@@ -23,30 +24,28 @@ export default function DisplayListView({
   getPhotoUri,
 }: Props): ReactElement {
   const { width, height, accessibilityLabels } = displayList;
+  const scaledSize = { width: width * scale, height: height * scale };
+  const label = accessibilityLabels.find(candidate => isVisibleAt(candidate, now));
   const groups = groupByGlow(displayList.commands.filter(command => isVisibleAt(command, now)));
   return (
-    <Svg
-      role="img"
-      aria-label={accessibilityLabels.find(label => isVisibleAt(label, now))?.text}
-      width={width * scale}
-      height={height * scale}
-      viewBox={`0 0 ${width} ${height}`}
-    >
-      {groups.map(({ glow, commands }, groupIndex) => (
-        <Fragment key={groupIndex}>
-          {glow && <GlowLayer glow={glow} commands={commands} size={displayList} />}
-          {commands.map((command, index) => {
-            switch (command.type) {
-              case 'text':
-                return <CommandText key={index} command={command} />;
-              case 'image':
-                return <CommandImage key={index} command={command} getPhotoUri={getPhotoUri} />;
-              default:
-                return <CommandShape key={index} command={command} />;
-            }
-          })}
-        </Fragment>
-      ))}
-    </Svg>
+    <View accessible role="img" aria-label={label?.text} style={scaledSize}>
+      <Svg {...scaledSize} viewBox={`0 0 ${width} ${height}`}>
+        {groups.map(({ glow, commands }, groupIndex) => (
+          <Fragment key={groupIndex}>
+            {glow && <GlowLayer glow={glow} commands={commands} size={displayList} />}
+            {commands.map((command, index) => {
+              switch (command.type) {
+                case 'text':
+                  return <CommandText key={index} command={command} />;
+                case 'image':
+                  return <CommandImage key={index} command={command} getPhotoUri={getPhotoUri} />;
+                default:
+                  return <CommandShape key={index} command={command} />;
+              }
+            })}
+          </Fragment>
+        ))}
+      </Svg>
+    </View>
   );
 }

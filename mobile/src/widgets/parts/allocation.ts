@@ -1,6 +1,12 @@
 import { buildDonutPaths } from '../../domain/buildDonutPaths';
 import type { SizeDp } from '../../domain/displayList';
-import { createColumn, createRow, createSplitRow, type LayoutNode } from '../layout/LayoutNode';
+import {
+  createColumn,
+  createRow,
+  createSplitRow,
+  selectFitting,
+  type LayoutNode,
+} from '../layout/LayoutNode';
 import { createRect, createSolidFill } from '../layout/shapeNodes';
 import { createText, createTruncatedText } from '../layout/textNodes';
 import { FONTS } from '../widgetTheme';
@@ -8,7 +14,6 @@ import type { PortfolioContext } from './portfolioCard';
 
 const INNER_RADIUS_RATIO = 0.66;
 const SLICE_GAP = 2;
-const LEGEND_ROW_HEIGHT = 22;
 const LEGEND_GAP = 8;
 const SWATCH_SIZE = 8;
 
@@ -46,23 +51,18 @@ export function createLegend(
   const { allocation, holdings, unpricedCount } = portfolio;
   const { t, formatter } = localization;
   const hasGroupedSlice = holdings.length - unpricedCount > allocation.length;
-  const rows = allocation
-    .slice(0, Math.floor(height / LEGEND_ROW_HEIGHT))
-    .map(({ fraction, color }, index) => {
-      const isGrouped = hasGroupedSlice && index === allocation.length - 1;
-      const name = isGrouped ? t('widget.otherHoldings') : (holdings[index]?.coin ?? '');
-      const swatch = createRect(
-        { width: SWATCH_SIZE, height: SWATCH_SIZE },
-        createSolidFill(color),
-      );
-      const share = createText(`${formatter.formatFixed(fraction * 100, 0)}%`, {
-        ...FONTS.label,
-        color: colors.secondary,
-        align: 'right',
-      });
-      const nameWidth = width - SWATCH_SIZE - share.width - 2 * LEGEND_GAP;
-      const label = createTruncatedText(name, { ...FONTS.label, color: colors.primary }, nameWidth);
-      return createSplitRow(createRow([swatch, label], LEGEND_GAP), share, width);
+  const rows = allocation.map(({ fraction, color }, index) => {
+    const isGrouped = hasGroupedSlice && index === allocation.length - 1;
+    const name = isGrouped ? t('widget.otherHoldings') : (holdings[index]?.coin ?? '');
+    const swatch = createRect({ width: SWATCH_SIZE, height: SWATCH_SIZE }, createSolidFill(color));
+    const share = createText(`${formatter.formatFixed(fraction * 100, 0)}%`, {
+      ...FONTS.label,
+      color: colors.secondary,
+      align: 'right',
     });
-  return createColumn(rows, LEGEND_GAP);
+    const nameWidth = width - SWATCH_SIZE - share.width - 2 * LEGEND_GAP;
+    const label = createTruncatedText(name, { ...FONTS.label, color: colors.primary }, nameWidth);
+    return createSplitRow(createRow([swatch, label], LEGEND_GAP), share, width);
+  });
+  return selectFitting([createColumn(rows, LEGEND_GAP), createColumn(rows, 1)], { height });
 }

@@ -1,5 +1,12 @@
 import { findCoinLogo } from '../../config/coins';
-import { blendColors, ensureContrast } from '../../domain/colorContrast';
+import {
+  BLACK,
+  blendColors,
+  ensureContrast,
+  getContrastRatio,
+  isLightColor,
+  WHITE,
+} from '../../domain/colorContrast';
 import { getChangeColor, palette, radii, TINT_OPACITY } from '../../theme';
 import { getLetterBadge } from '../../theme/letterBadge';
 import type { DisplayChange } from '../displayPrice';
@@ -10,14 +17,26 @@ import { FONTS, type WidgetColors } from '../widgetTheme';
 
 export const BADGE_HEIGHT = 19;
 const BADGE_PADDING = 6;
+/** A mid-tone has at least this contrast with both black and white. */
+const MIN_MID_TONE_CONTRAST = 2;
+const NEUTRAL_TINT_OPACITY = 0.28;
 const LETTER_SIZE_RATIO = 0.56;
 
-export function createBadge(text: string, color: string, { surface }: WidgetColors): LayoutNode {
-  const textColor = ensureContrast(color, blendColors(surface, color, TINT_OPACITY));
+/** A mid-tone surface has no contrast to spare for a tint, so its badge moves away from the text colour. */
+function getBadgeTint(color: string, surface: string): { color: string; opacity: number } {
+  const neutralColor = isLightColor(surface) ? WHITE : BLACK;
+  return getContrastRatio(neutralColor, surface) < MIN_MID_TONE_CONTRAST
+    ? { color, opacity: TINT_OPACITY }
+    : { color: neutralColor, opacity: NEUTRAL_TINT_OPACITY };
+}
+
+export function createBadge(text: string, color: string, colors: WidgetColors): LayoutNode {
+  const tint = getBadgeTint(color, colors.surface);
+  const textColor = ensureContrast(color, blendColors(colors.surface, tint.color, tint.opacity));
   const label = createText(text, { ...FONTS.badge, color: textColor, align: 'center' });
   const size = { width: label.width + 2 * BADGE_PADDING, height: BADGE_HEIGHT };
   return createStack([
-    createRect(size, createSolidFill(color, TINT_OPACITY), radii.badge),
+    createRect(size, createSolidFill(tint.color, tint.opacity), radii.badge),
     createBox(label, size, 'center'),
   ]);
 }

@@ -1,17 +1,22 @@
-import { BLACK, WHITE } from '../../domain/colorContrast';
+import { BLACK, isLightColor, WHITE } from '../../domain/colorContrast';
 import type { DrawCommand, Fill, Glow, RectCommand, SizeDp } from '../../domain/displayList';
 import type { WidgetAppearance } from '../../domain/widgetConfig';
 import type { LayoutNode } from '../layout/LayoutNode';
 import { scaleCommand } from '../layout/scaleCommand';
 import { createSolidFill } from '../layout/shapeNodes';
-import { FAINT_OPACITY, isMostlyTransparent, PHOTO_SCRIM_OPACITY } from '../widgetTheme';
+import {
+  FAINT_OPACITY,
+  getSurfaceColor,
+  isMostlyTransparent,
+  PHOTO_SCRIM_OPACITY,
+} from '../widgetTheme';
 
 const MAX_GLOW_MARGIN = 7;
 const MIN_GLOW_STROKE_WIDTH = 1;
 /** A rounded corner cuts 1 - 1/√2 of its radius off each side of an inscribed rectangle. */
 const CORNER_INSET_RATIO = 0.3;
 const GLASS_RIM_OPACITY = 0.35;
-const TEXT_SHADOW: Glow = { color: BLACK, opacity: 0.8, sigma: 1.2 };
+const TEXT_SHADOW_SIGMA = 1.4;
 
 type Area = SizeDp & { x: number; y: number };
 type RoundedArea = Area & { cornerRadius: number };
@@ -38,16 +43,16 @@ function getVerticalPadding(height: number): number {
   if (height >= 140) {
     return 12;
   }
-  return height >= 80 ? 9 : 5;
+  return height >= 80 ? 9 : 6;
 }
 
 /** Returns the area that is clear of the glow margin, the border and the rounded corners. */
-export function getContentArea(appearance: WidgetAppearance, size: SizeDp): Area {
+export function getContentArea(appearance: WidgetAppearance, size: SizeDp, contentScale = 1): Area {
   const card = getCardArea(appearance, size);
   const interior = insetArea(card, appearance.borderWidth);
   const cornerInset = interior.cornerRadius * CORNER_INSET_RATIO;
-  const paddingX = size.width >= 150 ? 14 : 10;
-  const paddingY = getVerticalPadding(size.height);
+  const paddingX = (size.width >= 150 ? 14 : 10) * contentScale;
+  const paddingY = getVerticalPadding(size.height) * contentScale;
   const x = Math.max(paddingX, interior.x + Math.max(cornerInset, paddingX * 0.75));
   const y = Math.max(paddingY, interior.y + Math.max(cornerInset, paddingY - 4));
   return { x, y, width: size.width - 2 * x, height: size.height - 2 * y };
@@ -62,8 +67,8 @@ function createGlassHighlight({ x, y, width, height }: Area, transparency: numbe
     x2: x + width,
     y2: y + height,
     stops: [
-      { offset: 0, color: WHITE, opacity: 0.38 * transparency },
-      { offset: 1, color: WHITE, opacity: 0.08 * transparency },
+      { offset: 0, color: WHITE, opacity: 0.42 * transparency },
+      { offset: 1, color: WHITE, opacity: 0.1 * transparency },
     ],
   };
 }
@@ -118,12 +123,17 @@ export function drawFrame(
 }
 
 /** Moves text and line art last, so that a renderer can blur all their shadows in one pass. */
-function addTextShadow(commands: DrawCommand[]): DrawCommand[] {
+function addTextShadow(commands: DrawCommand[], surface: string): DrawCommand[] {
+  const glow: Glow = {
+    color: isLightColor(surface) ? WHITE : BLACK,
+    opacity: 1,
+    sigma: TEXT_SHADOW_SIGMA,
+  };
   const background: DrawCommand[] = [];
   const foreground: DrawCommand[] = [];
   for (const command of commands) {
     if (command.type === 'text' || (command.type === 'path' && !command.fill)) {
-      foreground.push({ ...command, glow: TEXT_SHADOW });
+      foreground.push({ ...command, glow });
     } else {
       background.push(command);
     }
@@ -142,5 +152,7 @@ export function drawContent(
   const commands = node
     .draw(area.x / scale, top / scale)
     .map(command => scaleCommand(command, scale));
-  return isMostlyTransparent(appearance) ? addTextShadow(commands) : commands;
+  return isMostlyTransparent(appearance)
+    ? addTextShadow(commands, getSurfaceColor(appearance))
+    : commands;
 }

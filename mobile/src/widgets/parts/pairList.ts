@@ -11,6 +11,7 @@ import {
   type LayoutNode,
 } from '../layout/LayoutNode';
 import { truncateText } from '../layout/measureText';
+import { createTimelineNode } from '../layout/timeline';
 import {
   buildAccessibilityLabels,
   buildStatusTimeline,
@@ -25,7 +26,7 @@ import type { CoinEntry } from './coinEntry';
 import { createCoinTable } from './coinTable';
 import {
   createFooter,
-  createStatusIcon,
+  createStatus,
   findDepegWarning,
   STATUS_ICON_SIZE,
   type FooterCaption,
@@ -36,7 +37,10 @@ import { buildNoPriceContent } from './placeholders';
 const MIN_HEADER_LAYOUT_HEIGHT = 94;
 const MIN_FOOTER_LAYOUT_HEIGHT = 60;
 const MIN_ROW_HEIGHT = 17;
-const MAX_SINGLE_TABLE_ASPECT_RATIO = 5;
+const MAX_SINGLE_TABLE_ASPECT_RATIO = 5.25;
+const MIN_GUTTER_TIME_LAYOUT_WIDTH = 420;
+const GUTTER_TIME_WIDTH = 48;
+const GUTTER_GAP = 4;
 
 export type PairEntry = CoinEntry & {
   value: DisplayPrice | null;
@@ -66,7 +70,27 @@ export function buildPairEntry(
   };
 }
 
-/** Without a header, the settings icon is in a right gutter, as is the status icon without a footer. */
+/** The settings icon above the status, which includes the time only in a wide widget. */
+function createGutter(
+  context: WidgetContext,
+  statusTimeline: StatusTimeline,
+  height: number,
+): LayoutNode {
+  const hasTime = statusTimeline.length > 0 && context.size.width >= MIN_GUTTER_TIME_LAYOUT_WIDTH;
+  const width = hasTime ? GUTTER_TIME_WIDTH : STATUS_ICON_SIZE;
+  const settingsIcon = createSettingsIcon(context);
+  const status = createTimelineNode(statusTimeline, updateStatus =>
+    createBox(createStatus(context, updateStatus, width), { width }, 'right'),
+  );
+  const spacerHeight = Math.max(0, height - GUTTER_GAP - settingsIcon.height - status.height);
+  return createColumn(
+    [settingsIcon, createBox(EMPTY_NODE, { width, height: spacerHeight }), status],
+    0,
+    'right',
+  );
+}
+
+/** Has no header. The title and the status are in the footer, if there is height for one. */
 function createShortLayout(
   context: WidgetContext,
   entries: CoinEntry[],
@@ -82,18 +106,12 @@ function createShortLayout(
     : EMPTY_NODE;
   const height = size.height - footer.height;
 
-  const settingsIcon = createSettingsIcon(context);
-  const statusIcon = hasFooter ? EMPTY_NODE : createStatusIcon(context, statusTimeline);
-  const spacer = createBox(EMPTY_NODE, {
-    width: STATUS_ICON_SIZE,
-    height: Math.max(0, height - 4 - settingsIcon.height - statusIcon.height),
-  });
-  const gutter = createColumn([settingsIcon, spacer, statusIcon], 0, 'right');
+  const gutter = createGutter(context, hasFooter ? [] : statusTimeline, height);
   const columns = createCoinColumns(context, entries, {
-    width: size.width - gutter.width - 2,
-    height,
+    width: size.width - gutter.width - GUTTER_GAP,
+    height: hasFooter ? height - GUTTER_GAP : height,
   });
-  return createColumn([createBox(createRow([columns, gutter], 2), { height }), footer], 0);
+  return createColumn([createBox(createRow([columns, gutter], GUTTER_GAP), { height }), footer], 0);
 }
 
 /** The content of multiCoin and topVolume: rows when they fit, and otherwise side by side. */
@@ -104,16 +122,16 @@ export function buildPairListContent(
 ): WidgetContent {
   const { config, localization, size } = context;
   const prices = pairEntries.flatMap(entry => entry.value ?? []);
-  if (prices.length === 0 || context.exchangeErrorKind === 'regionBlocked') {
+  const hasContent = pairEntries.some(entry => entry.notice === undefined);
+  if (!hasContent || context.exchangeErrorKind === 'regionBlocked') {
     return buildNoPriceContent(context, heading);
   }
-  const statusTimeline = buildStatusTimeline(
-    context,
-    prices.map(price => price.freshness).reduce(mergeFreshness),
-  );
+  const freshness =
+    prices.length > 0 ? prices.map(price => price.freshness).reduce(mergeFreshness) : null;
+  const statusTimeline = buildStatusTimeline(context, freshness);
 
   // The footer names the first price's currency, and a pair in any other currency names its own.
-  const mainCurrency = prices[0]?.currency;
+  const mainCurrency = (prices[0] ?? pairEntries[0])?.currency;
   const entries = pairEntries.map(entry =>
     entry.currency === mainCurrency
       ? entry

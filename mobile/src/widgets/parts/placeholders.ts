@@ -26,6 +26,8 @@ import {
 } from './header';
 import { createMessage, type Message } from './message';
 
+const SKELETON_GAP = 8;
+const MIN_SKELETON_BLOCK_HEIGHT = 60;
 const MIN_CAPTION_HEIGHT = 110;
 const MIN_INLINE_HEADING_WIDTH = 280;
 const INLINE_HEADING_WIDTH = 96;
@@ -42,10 +44,18 @@ function createSkeleton(context: WidgetContext, { width, height }: SizeDp): Layo
   const barWidth = Math.min(width * 0.85, 150);
   const priceBar = createSkeletonBar(context, {
     width: barWidth,
-    height: Math.min(24, height * 0.6),
+    height: Math.min(24, height * 0.5),
   });
   const changeBar = createSkeletonBar(context, { width: barWidth * 0.45, height: 18 });
-  return selectFitting([createColumn([priceBar, changeBar], 8), priceBar], { height });
+  const bars = selectFitting([createColumn([priceBar, changeBar], SKELETON_GAP), priceBar], {
+    height,
+  });
+  const blockHeight = height - bars.height - 3 * SKELETON_GAP;
+  const block =
+    blockHeight >= MIN_SKELETON_BLOCK_HEIGHT
+      ? createSkeletonBar(context, { width, height: blockHeight })
+      : EMPTY_NODE;
+  return createColumn([bars, block], SKELETON_GAP);
 }
 
 function createPlaceholder(

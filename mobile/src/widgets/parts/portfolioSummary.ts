@@ -6,7 +6,6 @@ import { createExpiringNode } from '../freshness';
 import {
   createColumn,
   createRow,
-  EMPTY_NODE,
   getOccupiedWidth,
   selectFitting,
   type LayoutNode,
@@ -126,8 +125,11 @@ function createTotal(
   const label = createText(currency, currencyStyle);
   if (width < MIN_INLINE_CURRENCY_WIDTH && height - label.height >= MIN_TOTAL_HEIGHT) {
     return createColumn(
-      [createFittedText(totalText, totalStyle, { width, height: height - label.height }), label],
-      0,
+      [
+        createFittedText(totalText, totalStyle, { width, height: height - label.height - 1 }),
+        label,
+      ],
+      1,
     );
   }
   const suffix = createFittedText(currency, currencyStyle, { width: width / 4 });

@@ -17,7 +17,7 @@ import { FAINT_OPACITY, FONTS, type WidgetColors } from '../widgetTheme';
 import type { PairContext } from './singlePair';
 
 const CANDLE_SPACING = 6;
-const TICK_SPACING = 36;
+const TICK_SPACING = 40;
 const MAX_TICK_COUNT = 6;
 const AXIS_GAP = 8;
 /** Half an axis label, so that a tick at the end of the range keeps its label inside the chart. */

@@ -1,0 +1,261 @@
+import {
+  buildSampleCandles,
+  buildSamplePrices,
+  buildSampleWidget,
+  buildWidgetPrice,
+  findAccessibilityLabel,
+  findTextColor,
+  listTextCommands,
+  listTexts,
+  SAMPLE_LOCALIZATION,
+} from '../../../test/fixtures/widgets';
+import { getContrastRatio } from '../domain/colorContrast';
+import { buildSetupDisplayList } from './buildSetupDisplayList';
+
+function findTextCommand(displayList, text) {
+  return listTextCommands(displayList).find(command => command.text === text);
+}
+
+describe('content', () => {
+  test.each([
+    [
+      'standard',
+      ['BTC', '/USDT', '69,412.50', '+2.14%', 'L 67,746.60', 'H 70,800.75', 'Binance', '14:32'],
+    ],
+    ['compact', ['BTC', '/USDT', '69,412.50', '+2.14%', '14:32']],
+    ['glass', ['BTC', '/USDT', '69,412.50', '+2.14%', 'Binance', '14:32']],
+  ])('draws the texts of the %s style', (style, expectedTexts) => {
+    expect(listTexts(buildSampleWidget(style))).toEqual(expectedTexts);
+  });
+
+  test('announces pair, price, change, range, exchange and time', () => {
+    expect(findAccessibilityLabel(buildSampleWidget('standard'))).toBe(
+      'BTC/USDT, 69,412.50 USDT, +2.14% in 24 hours. Low 67,746.60, high 70,800.75. Binance. Updated 14:32',
+    );
+  });
+
+  test('draws a letter badge for a coin without a logo', () => {
+    const prices = [buildWidgetPrice({ base: 'ABC' })];
+
+    expect(listTexts(buildSampleWidget('standard', { data: { prices } })).slice(0, 2)).toEqual([
+      'A',
+      'ABC',
+    ]);
+  });
+
+  test('labels a change since 00:00 UTC as today', () => {
+    const prices = [buildWidgetPrice({ changeBasis: 'utcDay' })];
+
+    expect(listTexts(buildSampleWidget('standard', { data: { prices } }))).toContain(
+      '+2.14% today',
+    );
+  });
+
+  test('starts each topVolume row with rank, coin and volume', () => {
+    expect(listTexts(buildSampleWidget('topVolume')).slice(1, 6)).toEqual([
+      '1',
+      'BTC',
+      '1.92B',
+      '69,412.50',
+      '+2.14%',
+    ]);
+  });
+
+  test('puts multiCoin prices on one baseline when short', () => {
+    const displayList = buildSampleWidget('multiCoin');
+
+    expect(findTextCommand(displayList, '171.35').y).toBe(
+      findTextCommand(displayList, '69,412.50').y,
+    );
+  });
+
+  test('puts multiCoin prices in one column when tall', () => {
+    const displayList = buildSampleWidget('multiCoin', { size: { width: 356, height: 170 } });
+
+    expect(findTextCommand(displayList, '171.35').x).toBe(
+      findTextCommand(displayList, '69,412.50').x,
+    );
+  });
+
+  test("names the quote of a multiCoin pair that differs from the footer's currency", () => {
+    const prices = [buildWidgetPrice(), buildWidgetPrice({ base: 'ETH', quote: 'BTC' })];
+
+    expect(listTexts(buildSampleWidget('multiCoin', { data: { prices } }))).toContain('ETH/BTC');
+  });
+
+  test.each([
+    ['null', null, 'Loading chart'],
+    ['empty', [], 'No chart data'],
+  ])('keeps the timeframe and price when candles is %s', (_name, candles, expectedText) => {
+    const texts = listTexts(buildSampleWidget('large', { data: { candles } }));
+
+    expect(texts).toEqual(expect.arrayContaining(['4h', '69,412.50', expectedText]));
+  });
+
+  test('draws a falling line chart in the negative colour', () => {
+    const overrides = {
+      config: { chartType: 'line' },
+      data: { candles: buildSampleCandles().reverse() },
+    };
+
+    const area = buildSampleWidget('large', overrides).commands.find(
+      command => command.fill?.stops,
+    );
+
+    expect(area.fill.stops[0].color).toBe('#F05A5A');
+  });
+
+  test('lays out at the minimum size when the launcher reports 0', () => {
+    expect(buildSampleWidget('compact', { size: { width: 0, height: 0 } })).toMatchObject({
+      width: 180,
+      height: 40,
+    });
+  });
+});
+
+describe.each(['standard', 'compact', 'large', 'glass', 'multiCoin', 'topVolume'])(
+  '%s without a price',
+  style => {
+    test.each([
+      [
+        'Pair unavailable',
+        { prices: buildSamplePrices(1, {}, { isUnavailable: true }) },
+        { kind: 'configure' },
+      ],
+      ['Change exchange', { exchangeErrorKind: 'regionBlocked' }, { kind: 'configure' }],
+      [
+        'Tap to retry',
+        { prices: buildSamplePrices(1, {}, { ticker: null, hasFetchFailed: true }) },
+        { command: 'refresh' },
+      ],
+    ])('offers a way out under "%s"', (expectedText, data, expectedAction) => {
+      const displayList = buildSampleWidget(style, { data });
+
+      expect(listTexts(displayList)).toContain(expectedText);
+      expect(displayList.tapActions.body).toMatchObject(expectedAction);
+    });
+
+    test('announces loading before the first fetch', () => {
+      const prices = buildSamplePrices(1, {}, { ticker: null });
+
+      expect(findAccessibilityLabel(buildSampleWidget(style, { data: { prices } }))).toContain(
+        'Loading',
+      );
+    });
+  },
+);
+
+test('keeps the other multiCoin prices when one pair is unavailable', () => {
+  const prices = [
+    buildWidgetPrice({ base: 'SOL', lastPrice: 5 }, { isUnavailable: true }),
+    buildWidgetPrice(),
+  ];
+
+  expect(listTexts(buildSampleWidget('multiCoin', { data: { prices } })).slice(0, 4)).toEqual([
+    'SOL',
+    'Pair unavailable',
+    'BTC',
+    '69,412.50',
+  ]);
+});
+
+describe('tap actions', () => {
+  const chartLink = { url: 'goldwick://chart?exchange=binance&symbol=BTCUSDT' };
+
+  test.each([
+    ['standard', chartLink],
+    ['compact', chartLink],
+    ['glass', chartLink],
+    ['large', { command: 'cycleTimeframe' }],
+    ['multiCoin', { url: 'goldwick://market' }],
+    ['topVolume', { url: 'goldwick://market' }],
+    ['wallet', { url: 'goldwick://portfolio' }],
+    ['portfolioPro', { url: 'goldwick://portfolio' }],
+  ])('assigns the body action of the %s style', (style, expectedAction) => {
+    expect(buildSampleWidget(style).tapActions.body).toMatchObject(expectedAction);
+  });
+
+  test.each([
+    [95, ['body', 'settings']],
+    [96, ['body', 'privacy', 'refresh', 'settings']],
+  ])('enables the targets that fit in a height of %d dp', (height, expectedTargets) => {
+    const { tapActions } = buildSampleWidget('wallet', { size: { width: 170, height } });
+
+    expect(Object.keys(tapActions).sort()).toEqual(expectedTargets);
+  });
+
+  test('opens the configurator from a widget that is not set up', () => {
+    const { tapActions } = buildSetupDisplayList(SAMPLE_LOCALIZATION, { width: 170, height: 170 });
+
+    expect(tapActions).toEqual({ body: { kind: 'configure', label: 'Tap to set up' } });
+  });
+});
+
+describe('appearance', () => {
+  test.each([
+    ['#000000', '#F4F7F8'],
+    ['#FFFFFF', '#050505'],
+  ])('draws the price on %s in %s', (bgColor, expectedColor) => {
+    expect(
+      findTextColor(buildSampleWidget('standard', { appearance: { bgColor } }), '69,412.50'),
+    ).toBe(expectedColor);
+  });
+
+  test.each([
+    [{ opacity: 49 }, '#000000'],
+    [{ opacity: 0, bgColor: '#FFFFFF' }, '#FFFFFF'],
+    [{ opacity: 50 }, undefined],
+  ])('gives text on %j the shadow colour %s', (appearance, expectedColor) => {
+    expect(
+      findTextCommand(buildSampleWidget('standard', { appearance }), '69,412.50').glow?.color,
+    ).toBe(expectedColor);
+  });
+
+  test('draws a photo between the background colour and a scrim', () => {
+    const { commands } = buildSampleWidget('standard', {
+      appearance: { photoFileName: 'photo.jpg' },
+    });
+
+    expect(commands.slice(0, 3)).toMatchObject([
+      { fill: { color: '#14161B' } },
+      { source: { kind: 'photo', fileName: 'photo.jpg' } },
+      { fill: { color: '#000000', opacity: 0.6 } },
+    ]);
+  });
+
+  test('keeps the change badge legible over a black photo', () => {
+    const displayList = buildSampleWidget('standard', {
+      appearance: { photoFileName: 'photo.jpg' },
+    });
+
+    expect(getContrastRatio(findTextColor(displayList, '+2.14%'), '#000000')).toBeGreaterThan(4.5);
+  });
+
+  test('leaves two sigmas between a glowing border and the edge', () => {
+    const { commands } = buildSampleWidget('standard', {
+      appearance: { neonGlow: true, borderWidth: 2 },
+    });
+
+    expect(commands.find(command => command.glow)).toMatchObject({
+      x: 8,
+      width: 154,
+      stroke: { width: 2 },
+      glow: { sigma: 3.5 },
+    });
+  });
+
+  test.each([
+    [{ showName: false }, 'BTC'],
+    [{ showUpdateTime: false }, '14:32'],
+  ])('with %j omits %s', (appearance, omittedText) => {
+    expect(listTexts(buildSampleWidget('standard', { appearance })).join()).not.toContain(
+      omittedText,
+    );
+  });
+
+  test('moves the pair to the footer under a custom title', () => {
+    const texts = listTexts(buildSampleWidget('standard', { config: { title: 'Savings' } }));
+
+    expect(texts).toEqual(expect.arrayContaining(['Savings', 'Binance · BTC/USDT']));
+  });
+});
