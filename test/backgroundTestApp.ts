@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@goldwick/market-data';
 import type { Settings } from '../mobile/src/domain/settings';
 import { upsertAlert } from '../mobile/src/store/alerts/alertsSlice';
+import { buildPriceAlert } from './fixtures/alerts';
 import { buildPairRef } from './fixtures/pairs';
 import { startTestApp, type TestApp } from './TestApp';
 
@@ -21,15 +22,7 @@ export async function startAppAt(localTime: string, settings: Partial<Settings> 
 /** Adds "BTC/USDT above 70,000", which gives the app background work. */
 export async function addActiveAlert(app: TestApp, exchange = 'binance') {
   await app.saveChange(
-    upsertAlert({
-      id: exchange,
-      pair: buildPairRef({ exchange }),
-      condition: 'above',
-      target: '70000',
-      notify: 'both',
-      state: 'active',
-      armedAt: Date.now(),
-    }),
+    upsertAlert(buildPriceAlert({ id: exchange, pair: buildPairRef({ exchange }) })),
   );
   await jest.advanceTimersByTimeAsync(0);
 }

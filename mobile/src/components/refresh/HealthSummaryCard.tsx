@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { updateBackgroundRuns } from '../../store/background/backgroundRunsSlice';
+import { selectHasHealthProblem } from '../../store/background/healthChecks';
 import { applyOpacity, palette, radii, space, TINT_OPACITY } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import Card from '../common/Card';
@@ -17,6 +18,7 @@ export default function HealthSummaryCard(): ReactElement {
   const dispatch = useAppDispatch();
   const frequency = useAppSelector(state => describeFrequency(t, state.settings));
   const lastCheckAt = useAppSelector(state => state.backgroundRuns.lastCheckAt);
+  const hasProblem = useAppSelector(selectHasHealthProblem);
   const { status, icon, color, now } = useBackgroundStatus();
 
   function explainStatus(): string {
@@ -25,7 +27,9 @@ export default function HealthSummaryCard(): ReactElement {
         return t('refresh.health.idleMessage');
       case 'pending':
       case 'checked':
-        return t('refresh.checked', { frequency });
+        return hasProblem
+          ? t('refresh.health.problemMessage')
+          : t('refresh.checked', { frequency });
       case 'paused':
         return t('refresh.health.pausedMessage', {
           time: formatter.formatClockTime(status.pausedUntil),

@@ -1,12 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii, space, tints } from '../../theme';
 import BrandMark from '../common/BrandMark';
 import ThemedIcon from '../common/ThemedIcon';
 import ThemedText from '../common/ThemedText';
 
 const MARK_SIZE = 48;
+/** A phone in landscape has room for the text alone. */
+const MIN_WINDOW_HEIGHT_FOR_MARK = 480;
 
 type Props = {
   title: string;
@@ -16,17 +18,20 @@ type Props = {
 };
 
 export default function BrandHeader({ title, subtitle, icon }: Props): ReactElement {
+  const { height } = useWindowDimensions();
   return (
     <View style={styles.header}>
-      <View style={styles.ring}>
-        <View style={styles.disc}>
-          {icon ? (
-            <ThemedIcon icon={icon} color="accent" size={MARK_SIZE} />
-          ) : (
-            <BrandMark size={MARK_SIZE} />
-          )}
+      {height >= MIN_WINDOW_HEIGHT_FOR_MARK && (
+        <View style={styles.ring}>
+          <View style={styles.disc}>
+            {icon ? (
+              <ThemedIcon icon={icon} color="accent" size={MARK_SIZE} />
+            ) : (
+              <BrandMark size={MARK_SIZE} />
+            )}
+          </View>
         </View>
-      </View>
+      )}
       <ThemedText role="heading" variant="titleLarge" align="center">
         {title}
       </ThemedText>

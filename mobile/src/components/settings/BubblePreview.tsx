@@ -12,7 +12,7 @@ import { usePriceState } from '../hooks/usePriceState';
 import PriceStatusBanner from '../prices/PriceStatusBanner';
 import DisplayListView from '../widgets/DisplayListView';
 
-const BACKDROP_LINE_WIDTHS = ['70%', '45%', '55%', '80%'] as const;
+const BACKDROP_LINE_WIDTHS = ['75%', '60%', '85%'] as const;
 
 type Props = { pair: PairRef };
 

@@ -52,6 +52,13 @@ export default function BubbleToggleCard({ pair }: Props): ReactElement {
 
   return (
     <>
+      {!isOn && (isDenied || isRevoked) && (
+        <NoticeBanner
+          icon={ShieldAlert}
+          message={isDenied ? t('settings.bubble.denied') : t('settings.bubble.revoked')}
+          action={{ label: t('common.action.openSettings'), onPress: requestPermission }}
+        />
+      )}
       <RowGroup>
         <ToggleRow
           title={t('settings.bubble.toggle')}
@@ -68,13 +75,6 @@ export default function BubbleToggleCard({ pair }: Props): ReactElement {
           onPress={() => setIsChangingPair(true)}
         />
       </RowGroup>
-      {!isOn && (isDenied || isRevoked) && (
-        <NoticeBanner
-          icon={ShieldAlert}
-          message={isDenied ? t('settings.bubble.denied') : t('settings.bubble.revoked')}
-          action={{ label: t('common.action.openSettings'), onPress: requestPermission }}
-        />
-      )}
       {isChangingPair && (
         <PairPicker
           initialExchange={pair?.exchange}

@@ -4,7 +4,7 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../platform/ServicesContext';
 import { palette, radii, sizes, space, tints } from '../../theme';
 import FocusPressable from '../common/FocusPressable';
@@ -12,6 +12,9 @@ import ThemedIcon from '../common/ThemedIcon';
 import ThemedText from '../common/ThemedText';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
+
+/** Below this window width, a long word does not fit beside its icon. */
+const MIN_INLINE_LABEL_WIDTH = 360;
 
 const TOOLS = [
   { route: 'Widgets', icon: LayoutDashboard },
@@ -25,6 +28,8 @@ export default function ToolGrid(): ReactElement {
   const { isTv } = useServices().device;
   const navigation = useAppNavigation();
   const isWideLayout = useIsWideLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width < MIN_INLINE_LABEL_WIDTH * fontScale;
   const tools = isTv ? TOOLS.filter(({ route }) => route !== 'Widgets') : TOOLS;
   return (
     <View style={styles.grid}>
@@ -32,7 +37,7 @@ export default function ToolGrid(): ReactElement {
         <FocusPressable
           key={route}
           onPress={() => navigation.navigate(route)}
-          style={[styles.tile, isWideLayout && styles.wideTile]}
+          style={[styles.tile, isWideLayout && styles.wideTile, isStacked && styles.stackedTile]}
         >
           <View style={styles.icon}>
             <ThemedIcon icon={icon} color="accent" />
@@ -63,6 +68,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.x2,
   },
   wideTile: { flexBasis: '20%' },
+  stackedTile: { flexDirection: 'column', paddingLeft: space.x1, paddingVertical: space.x3 },
   icon: { backgroundColor: tints.accent, borderRadius: radii.card, padding: space.x2 },
-  label: { flex: 1 },
+  label: { flexShrink: 1 },
 });

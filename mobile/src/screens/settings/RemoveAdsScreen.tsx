@@ -4,6 +4,7 @@ import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import ActionButton from '../../components/common/ActionButton';
 import ListRow from '../../components/common/ListRow';
 import RowGroup from '../../components/common/RowGroup';
@@ -65,7 +66,7 @@ export default function RemoveAdsScreen({
   return (
     <ScreenLayout footer={footer}>
       <ScreenHeader title={t('settings.removeAds.title')} onBack={navigation.goBack} />
-      <ScreenScrollView>
+      <ScreenScrollView contentContainerStyle={styles.content}>
         {isAdFree ? (
           <BrandHeader
             icon={BadgeCheck}
@@ -98,3 +99,7 @@ export default function RemoveAdsScreen({
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+});

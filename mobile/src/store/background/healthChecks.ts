@@ -71,3 +71,9 @@ export const selectHealthStates = createSelector(
     return restrictionStatus.hasVendorSettings ? [...states, 'vendorUnknown'] : states;
   },
 );
+
+export function selectHasHealthProblem(state: RootState): boolean {
+  return selectHealthStates(state).some(
+    healthState => HEALTH_CHECKS[healthState].severity === 'problem',
+  );
+}
