@@ -1,6 +1,6 @@
 import { buildExchangeRecord } from '@goldwick/market-data';
 import { ReplayMarketSource } from '../dev/ReplayMarketSource';
-import type { PriceAlert } from '../mobile/src/domain/alerts/priceAlert';
+import { getArmingKey, type PriceAlert } from '../mobile/src/domain/alerts/priceAlert';
 import { armAlert } from '../mobile/src/tasks/alerts/armAlerts';
 import { runRefreshCycle } from '../mobile/src/tasks/refresh/runRefreshCycle';
 import { buildPriceAlert } from './fixtures/alerts';
@@ -29,7 +29,8 @@ class AlertScenario {
   }
 
   get lastEvaluatedAt() {
-    return Object.values(this.app.state.alertProgress.byArmingKey)[0]?.lastEvaluatedAt;
+    const { byArmingKey } = this.app.state.alertProgress['binance:BTCUSDT'];
+    return byArmingKey[getArmingKey(this.alert)].lastEvaluatedAt;
   }
 
   setTime(time: string) {

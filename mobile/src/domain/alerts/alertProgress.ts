@@ -22,7 +22,14 @@ export function getInitialProgress({ armedAt }: PriceAlert): AlertProgress {
   return { lastEvaluatedAt: armedAt, minCandleOpenTime: armedAt + MAX_CLOCK_ERROR_MS };
 }
 
+/** Returns `first` itself when `second` adds nothing, so that an idle poll changes no state. */
 export function mergeProgress(first: AlertProgress, second: AlertProgress): AlertProgress {
+  if (
+    first.lastEvaluatedAt >= second.lastEvaluatedAt &&
+    first.minCandleOpenTime <= second.minCandleOpenTime
+  ) {
+    return first;
+  }
   return {
     lastEvaluatedAt: Math.max(first.lastEvaluatedAt, second.lastEvaluatedAt),
     minCandleOpenTime: Math.min(first.minCandleOpenTime, second.minCandleOpenTime),

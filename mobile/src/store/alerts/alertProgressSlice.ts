@@ -1,28 +1,31 @@
 import { getPairId } from '@goldwick/market-data';
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import {
   alertProgressSchema,
   mergeProgress,
-  type AlertProgress,
+  type TrackedAlert,
 } from '../../domain/alerts/alertProgress';
 import { getArmingKey, type PriceAlert } from '../../domain/alerts/priceAlert';
 import { persistSlice } from '../persistence/persistSlice';
 
-export type ProgressByArmingKey = Record<string, AlertProgress>;
-
-const stateSchema = z.object({
+const pairProgressSchema = z.object({
+  /** Local clock. */
+  lastCandleSearchAt: z.number().nullable(),
   byArmingKey: z.record(z.string(), alertProgressSchema),
-  /** Local clock, by pair id. */
-  candleSearchTimes: z.record(z.string(), z.number()),
 });
+type PairProgress = z.infer<typeof pairProgressSchema>;
+type ProgressByPairId = Record<string, PairProgress>;
 
-const initialState: z.infer<typeof stateSchema> = { byArmingKey: {}, candleSearchTimes: {} };
+const initialState: ProgressByPairId = {};
 
-function deleteOtherKeys(record: Record<string, unknown>, retainedKeys: string[]): void {
-  const retainedKeySet = new Set(retainedKeys);
+function ensurePairProgress(state: ProgressByPairId, pairId: string): PairProgress {
+  return (state[pairId] ??= { lastCandleSearchAt: null, byArmingKey: {} });
+}
+
+function deleteOtherKeys(record: Record<string, unknown>, retainedKeys: Set<string>): void {
   Object.keys(record)
-    .filter(key => !retainedKeySet.has(key))
+    .filter(key => !retainedKeys.has(key))
     .forEach(key => delete record[key]);
 }
 
@@ -31,29 +34,20 @@ const slice = createSlice({
   initialState,
   reducers: {
     /** Never moves progress back, because overlapping evaluations finish in any order. */
-    advanceProgress(draft, { payload }: PayloadAction<ProgressByArmingKey>) {
-      // Reading through the draft would create a proxy for each alert on every poll.
-      const { byArmingKey } = original(draft) ?? draft;
-      for (const [armingKey, progress] of Object.entries(payload)) {
-        const stored = byArmingKey[armingKey];
-        const merged = mergeProgress(stored ?? progress, progress);
-        if (
-          merged.lastEvaluatedAt !== stored?.lastEvaluatedAt ||
-          merged.minCandleOpenTime !== stored.minCandleOpenTime
-        ) {
-          draft.byArmingKey[armingKey] = merged;
-        }
+    advanceProgress(state, { payload }: PayloadAction<TrackedAlert[]>) {
+      for (const { alert, progress } of payload) {
+        const { byArmingKey } = ensurePairProgress(state, getPairId(alert.pair));
+        const armingKey = getArmingKey(alert);
+        byArmingKey[armingKey] = mergeProgress(byArmingKey[armingKey] ?? progress, progress);
       }
     },
     recordCandleSearch(state, { payload }: PayloadAction<{ pairId: string; startedAt: number }>) {
-      state.candleSearchTimes[payload.pairId] = payload.startedAt;
+      ensurePairProgress(state, payload.pairId).lastCandleSearchAt = payload.startedAt;
     },
     pruneProgress(state, { payload: activeAlerts }: PayloadAction<PriceAlert[]>) {
-      deleteOtherKeys(state.byArmingKey, activeAlerts.map(getArmingKey));
-      deleteOtherKeys(
-        state.candleSearchTimes,
-        activeAlerts.map(alert => getPairId(alert.pair)),
-      );
+      const armingKeys = new Set(activeAlerts.map(getArmingKey));
+      deleteOtherKeys(state, new Set(activeAlerts.map(alert => getPairId(alert.pair))));
+      Object.values(state).forEach(({ byArmingKey }) => deleteOtherKeys(byArmingKey, armingKeys));
     },
   },
 });
@@ -62,6 +56,6 @@ const slice = createSlice({
 export const alertProgressSlice = persistSlice(slice, {
   kind: 'cache',
   version: 1,
-  schema: stateSchema,
+  schema: z.record(z.string(), pairProgressSchema),
 });
 export const { advanceProgress, recordCandleSearch, pruneProgress } = slice.actions;

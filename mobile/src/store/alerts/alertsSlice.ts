@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import {
   getArmingKey,
@@ -14,12 +14,25 @@ export type DetectionsByArmingKey = Record<string, Pick<AlertTrigger, 'crossing'
 
 const initialState: PriceAlert[] = [];
 
+/** Reads the original array, because reading through `draft` creates a proxy for each alert. */
+function updateAlerts(
+  draft: PriceAlert[],
+  getChanges: (alert: PriceAlert) => Partial<PriceAlert> | null,
+): void {
+  (original(draft) ?? draft).forEach((alert, index) => {
+    const changes = getChanges(alert);
+    if (changes) {
+      draft[index] = { ...alert, ...changes };
+    }
+  });
+}
+
 const slice = createSlice({
   name: 'alerts',
   initialState,
   reducers: {
     upsertAlert(alerts, { payload }: PayloadAction<PriceAlert>) {
-      const index = alerts.findIndex(alert => alert.id === payload.id);
+      const index = (original(alerts) ?? alerts).findIndex(alert => alert.id === payload.id);
       if (index !== -1) {
         alerts[index] = payload;
       } else if (alerts.length < MAX_ALERT_COUNT) {
@@ -27,59 +40,50 @@ const slice = createSlice({
       }
     },
     setNotifyMode(alerts, { payload }: PayloadAction<Pick<PriceAlert, 'id' | 'notify'>>) {
-      const alert = alerts.find(({ id }) => id === payload.id);
-      if (alert) {
-        alert.notify = payload.notify;
-      }
+      updateAlerts(alerts, ({ id }) => (id === payload.id ? { notify: payload.notify } : null));
     },
     disableAlert(alerts, { payload: alertId }: PayloadAction<string>) {
-      const alert = alerts.find(({ id }) => id === alertId);
-      if (alert) {
-        alert.state = 'disabled';
-        delete alert.armingEstimate;
-        delete alert.trigger;
-      }
+      updateAlerts(alerts, ({ id }) =>
+        id === alertId
+          ? { state: 'disabled', armingEstimate: undefined, trigger: undefined }
+          : null,
+      );
     },
     deleteAlerts(alerts, { payload: alertIds }: PayloadAction<string[]>) {
       return alerts.filter(alert => !alertIds.includes(alert.id));
     },
     /** The payload maps an arming key to its corrected `armedAt`. */
     confirmArmingTimes(alerts, { payload }: PayloadAction<Record<string, number>>) {
-      for (const alert of alerts) {
+      updateAlerts(alerts, alert => {
         const armedAt = payload[getArmingKey(alert)];
-        if (armedAt !== undefined) {
-          alert.armedAt = armedAt;
-          delete alert.armingEstimate;
-        }
-      }
+        return armedAt === undefined ? null : { armedAt, armingEstimate: undefined };
+      });
     },
     /** After the phone clock is set, a new clock offset does not apply to an earlier local time. */
     discardLocalArmingTimes(alerts) {
-      for (const { armingEstimate } of alerts) {
-        if (armingEstimate) {
-          armingEstimate.localTime = null;
-        }
-      }
+      updateAlerts(alerts, ({ armingEstimate }) =>
+        armingEstimate ? { armingEstimate: { ...armingEstimate, localTime: null } } : null,
+      );
     },
     /** Triggers an active alert, and refines the crossing time of one that is already triggered. */
     recordCrossings(alerts, { payload }: PayloadAction<DetectionsByArmingKey>) {
-      for (const alert of alerts) {
+      updateAlerts(alerts, alert => {
         const detection = payload[getArmingKey(alert)];
         if (detection && alert.state === 'active') {
-          alert.state = 'triggered';
-          alert.trigger = { ...detection, isNotificationPending: true };
-        } else if (detection && alert.trigger && !hasExactTime(alert.trigger.crossing)) {
-          alert.trigger.crossing = detection.crossing;
+          return { state: 'triggered', trigger: { ...detection, isNotificationPending: true } };
         }
-      }
+        if (detection && alert.trigger && !hasExactTime(alert.trigger.crossing)) {
+          return { trigger: { ...alert.trigger, crossing: detection.crossing } };
+        }
+        return null;
+      });
     },
     clearPendingNotifications(alerts, { payload: armingKeys }: PayloadAction<string[]>) {
-      const postedKeys = new Set(armingKeys);
-      for (const alert of alerts) {
-        if (alert.trigger && postedKeys.has(getArmingKey(alert))) {
-          alert.trigger.isNotificationPending = false;
-        }
-      }
+      updateAlerts(alerts, alert =>
+        alert.trigger?.isNotificationPending && armingKeys.includes(getArmingKey(alert))
+          ? { trigger: { ...alert.trigger, isNotificationPending: false } }
+          : null,
+      );
     },
   },
 });

@@ -45,9 +45,10 @@ export function selectPairAlerts(state: RootState, pairs: PairRef[]): PairAlerts
     if (!alerts || !ticker || isUnavailable) {
       return [];
     }
+    const progressByArmingKey = state.alertProgress[ticker.id]?.byArmingKey;
     const trackedAlerts = alerts.map(alert => ({
       alert,
-      progress: state.alertProgress.byArmingKey[getArmingKey(alert)] ?? getInitialProgress(alert),
+      progress: progressByArmingKey?.[getArmingKey(alert)] ?? getInitialProgress(alert),
     }));
     return { ticker, trackedAlerts };
   });

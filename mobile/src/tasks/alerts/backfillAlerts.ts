@@ -1,9 +1,10 @@
 import {
+  getCandleHistoryStartTime,
   hasElapsed,
   MarketSourceError,
   MINUTE_MS,
   type Candle,
-  type PairRef,
+  type Pair,
 } from '@goldwick/market-data';
 import { CandleSearch } from '../../domain/alerts/CandleSearch';
 import { countCandles, type CandleWindow } from '../../domain/alerts/candleWindow';
@@ -19,13 +20,15 @@ import { saveEvaluation, type Evaluation } from './saveEvaluation';
 const MAX_CONCURRENT_SEARCH_COUNT = 2;
 
 function fetchCandleWindow(
-  { exchange, symbol }: PairRef,
+  { exchange, symbol, exchangeTime }: Pair,
   candleWindow: CandleWindow,
 ): AppThunk<Promise<Candle[] | null>> {
   const { timeframe, endTime } = candleWindow;
-  // The default `endTime` would follow the phone clock.
   const query = { limit: countCandles(candleWindow), endTime };
   return async dispatch => {
+    if (endTime <= getCandleHistoryStartTime(exchange, timeframe, exchangeTime)) {
+      return [];
+    }
     try {
       return await dispatch(
         callExchange(exchange, source => source.fetchCandles(symbol, timeframe, query)),
@@ -47,14 +50,17 @@ function searchCandles({ ticker, trackedAlerts }: PairAlerts): AppThunk<Promise<
       Math.min(...trackedAlerts.map(({ progress }) => progress.lastEvaluatedAt)),
       ticker.exchangeTime,
     );
-    const evaluation: Evaluation = { detections: {}, progress: {} };
+    const evaluation: Evaluation = { detections: {}, unreachedAlerts: [] };
     for (const trackedAlert of trackedAlerts) {
-      const armingKey = getArmingKey(trackedAlert.alert);
+      const { alert } = trackedAlert;
       const crossing = await search.findCrossing(trackedAlert);
       if (crossing) {
-        evaluation.detections[armingKey] = { crossing, lastPrice: ticker.lastPrice };
+        evaluation.detections[getArmingKey(alert)] = { crossing, lastPrice: ticker.lastPrice };
       } else {
-        evaluation.progress[armingKey] = await search.getProgress(trackedAlert);
+        evaluation.unreachedAlerts.push({
+          alert,
+          progress: await search.getProgress(trackedAlert),
+        });
       }
     }
     await dispatch(saveEvaluation(evaluation));
@@ -71,7 +77,7 @@ export function backfillAlerts(pairAlerts: PairAlerts, pairIndex: number): AppTh
   return (dispatch, getState, { taskCoordinator }) =>
     taskCoordinator.runShared(`alertBackfill:${pairId}`, async () => {
       const { alertProgress, exchangeStatus } = getState();
-      const lastSearchAt = alertProgress.candleSearchTimes[pairId] ?? null;
+      const lastSearchAt = alertProgress[pairId]?.lastCandleSearchAt ?? null;
       const isDue =
         pairAlerts.trackedAlerts.length > 0 &&
         exchangeStatus[exchange].failure === null &&

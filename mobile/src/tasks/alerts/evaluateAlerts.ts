@@ -45,20 +45,20 @@ function resolveArmingEstimates(pairs: PairRef[]): AppThunk<Promise<void>> {
 
 /** `backfills` holds, for each pair, the alerts whose outcome or crossing time needs candles. */
 function evaluateTickers(pairs: PairAlerts[]): { evaluation: Evaluation; backfills: PairAlerts[] } {
-  const evaluation: Evaluation = { detections: {}, progress: {} };
+  const evaluation: Evaluation = { detections: {}, unreachedAlerts: [] };
   const backfills: PairAlerts[] = [];
   for (const { ticker, trackedAlerts } of pairs) {
     const armedAlerts = trackedAlerts.filter(({ alert }) => isTickerAfterArming(alert, ticker));
     const unresolvedAlerts: TrackedAlert[] = [];
     for (const trackedAlert of armedAlerts) {
-      const armingKey = getArmingKey(trackedAlert.alert);
+      const { alert } = trackedAlert;
       const result = evaluateTicker(trackedAlert, ticker);
       if (result.kind === 'outsideRange') {
-        evaluation.progress[armingKey] = result.progress;
+        evaluation.unreachedAlerts.push({ alert, progress: result.progress });
         continue;
       }
       if (result.kind === 'reached') {
-        evaluation.detections[armingKey] = {
+        evaluation.detections[getArmingKey(alert)] = {
           crossing: result.crossing,
           lastPrice: ticker.lastPrice,
         };
