@@ -7,19 +7,13 @@ import {
 import { armAlert } from '../../mobile/src/tasks/alerts/armAlerts';
 import { runRefreshCycle } from '../../mobile/src/tasks/refresh/runRefreshCycle';
 import { buildPriceAlert } from '../fixtures/alerts';
-import { setUpSimulator } from '../fixtures/exchanges/setup';
+import { setUpClock, setUpSimulator } from '../fixtures/exchanges/setup';
 import { startTestApp } from '../TestApp';
 
-const START_TIME = Date.UTC(2027, 0, 8, 12);
+const START_TIME = Date.UTC(2027, 0, 14, 12);
 const MINUTES_PER_DAY = 1440;
 
-let getLocalTime;
-
-beforeEach(() => {
-  getLocalTime = jest.spyOn(Date, 'now').mockReturnValue(START_TIME);
-});
-afterEach(() => getLocalTime.mockRestore());
-
+const clock = setUpClock();
 const { getSimulator, createSource } = setUpSimulator();
 
 /**
@@ -30,7 +24,7 @@ const { getSimulator, createSource } = setUpSimulator();
 async function runSpikeScenario(exchange, { spikeMinute, cycleMinute, clockOffsetMin = 0 }) {
   const simulator = getSimulator();
   const setMinute = minute =>
-    getLocalTime.mockReturnValue(Math.round(START_TIME + (minute - clockOffsetMin) * MINUTE_MS));
+    (clock.time = Math.round(START_TIME + (minute - clockOffsetMin) * MINUTE_MS));
   const marketSources = buildExchangeRecord(id => createSource(id));
   setMinute(0);
   simulator.setClockOffset(clockOffsetMin * MINUTE_MS);

@@ -15,10 +15,9 @@ async function openNewAlert(page, target) {
 }
 
 test('alerts', async ({ preview, page, simulator }) => {
+  simulator.setPrice('SOL', 171.35);
   await openAlerts(preview, { seed: 'sample' });
   await saveScreenshot(page, 'alerts');
-  simulator.setPrice('SOL', 168.4);
-  await page.getByText('Now 168.40').waitFor();
   await page.getByRole('button', { name: /^Re-arm/ }).click();
   await saveScreenshot(page, 'alerts-rearm');
   await page.getByRole('button', { name: 'Delete alert' }).click();
@@ -62,6 +61,8 @@ test('alerts with long numbers on small screens', async ({ preview, page }) => {
   );
   await preview.saveChange(upsertAlert(buildTriggeredAlert({ id: '3' })));
   await saveScreenshot(page, 'alerts-320');
+  await page.getByRole('button', { name: /^Edit BTC.*70,000/ }).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'alerts-triggered-320');
   await openNewAlert(page, '1,650,000,000');
   await saveScreenshot(page, 'alerts-form-320');
   await page.setViewportSize({ width: 780, height: 360 });

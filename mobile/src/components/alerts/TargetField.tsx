@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { useServices } from '../../platform/ServicesContext';
 import { palette, sizes, space, textStyles, tints } from '../../theme';
 import Card from '../common/Card';
 import ThemedText from '../common/ThemedText';
@@ -36,6 +37,7 @@ export default function TargetField({
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const { isTv } = useServices().device;
   const { field, fieldState } = useController({ control, name: 'target' });
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [rowWidth, setRowWidth] = useState(windowWidth);
@@ -75,6 +77,7 @@ export default function TargetField({
             field.onBlur();
           }}
           autoComplete="off"
+          autoFocus={!isTv && field.value === ''}
           cursorColor={palette.accent}
           disableFullscreenUI
           inputMode="decimal"

@@ -1,8 +1,8 @@
 import type { Pair } from '@goldwick/market-data';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { computeShortcutTarget } from '../../domain/alerts/target';
-import { space } from '../../theme';
+import { sizes, space } from '../../theme';
 import Chip from '../common/Chip';
 import { useLocalization } from '../hooks/storeHooks';
 
@@ -16,6 +16,7 @@ type Props = { ticker: Pair; onSelect: (targetText: string) => void };
 
 export default function TargetShortcuts({ ticker, onSelect }: Props): ReactElement {
   const { t, formatter } = useLocalization();
+  const { fontScale } = useWindowDimensions();
 
   function renderShortcut(changePct: number): ReactElement {
     const change = `${formatter.formatSigned(changePct, 0)}%`;
@@ -26,7 +27,7 @@ export default function TargetShortcuts({ ticker, onSelect }: Props): ReactEleme
         label={change}
         accessibilityLabel={t('alerts.form.shortcutLabel', { change })}
         onPress={() => onSelect(formatter.formatInput(target))}
-        style={styles.chip}
+        style={[styles.chip, { width: sizes.control * fontScale }]}
       />
     );
   }

@@ -26,35 +26,46 @@ export default function TargetSummary({ pair, target, condition, livePrice }: Pr
     if (!target) {
       return t('alerts.form.targetHint');
     }
-    const summary = t(`alerts.form.summary.${condition ?? 'unknown'}`, {
+    if (!condition && livePrice !== null) {
+      return t('alerts.form.targetEqualsPrice');
+    }
+    return t(`alerts.form.summary.${condition ?? 'unknown'}`, {
       coin: pair.base,
       target: formatter.formatExact(target, pair.priceDecimals),
     });
-    if (livePrice === null) {
-      return summary;
-    }
-    const percent = formatDistance(formatter, computeDistancePct(target, livePrice));
-    return condition
-      ? `${summary} · ${t('alerts.form.distance', { percent })}`
-      : t('alerts.form.targetEqualsPrice');
   }
 
   return (
     <View style={styles.summary}>
-      {condition && <ConditionIcon condition={condition} />}
-      <ThemedText
-        variant="labelMedium"
-        color={condition ? CONDITION_COLORS[condition] : 'textSecondary'}
-        align="center"
-        style={styles.text}
-      >
-        {describeTarget()}
-      </ThemedText>
+      <View style={styles.condition}>
+        {condition && <ConditionIcon condition={condition} />}
+        <ThemedText
+          variant="labelMedium"
+          color={condition ? CONDITION_COLORS[condition] : 'textSecondary'}
+          align="center"
+          style={styles.text}
+        >
+          {describeTarget()}
+        </ThemedText>
+      </View>
+      {target && condition && livePrice !== null && (
+        <ThemedText variant="labelMedium" color="textSecondary">
+          {t('alerts.form.distance', {
+            percent: formatDistance(formatter, computeDistancePct(target, livePrice)),
+          })}
+        </ThemedText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { alignItems: 'center', flexDirection: 'row', gap: space.x1, justifyContent: 'center' },
+  summary: {
+    columnGap: space.x2,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+  },
+  condition: { alignItems: 'center', flexDirection: 'row', flexShrink: 1, gap: space.x1 },
   text: { flexShrink: 1 },
 });
