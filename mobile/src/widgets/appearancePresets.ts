@@ -21,7 +21,12 @@ export const APPEARANCE_PRESETS = {
   clear: { ...DARK, opacity: 0 },
 } satisfies Record<string, WidgetAppearance>;
 
-const GLASS: WidgetAppearance = { ...DARK, opacity: 40, borderColor: '#FFFFFF' };
+const GLASS: WidgetAppearance = {
+  ...DARK,
+  bgColor: '#2B2A66',
+  opacity: 45,
+  borderColor: '#FFFFFF',
+};
 
 export function getDefaultAppearance(style: WidgetStyle): WidgetAppearance {
   return style === 'glass' ? GLASS : DARK;

@@ -18,7 +18,7 @@ export const PHOTO_SCRIM_OPACITY = 0.6;
 export const FAINT_OPACITY = 0.1;
 
 const MIN_OPAQUE_PERCENT = 50;
-/** The wallpaper is unknown, so it is assumed to be a mid-tone on the same side as the chosen colour. */
+/** A widget cannot read the wallpaper, so contrast is computed against one of these. */
 const ASSUMED_WALLPAPERS = { dark: '#62626A', light: '#B4B4B4' };
 const SECONDARY_TEXT_ON_LIGHT = '#5A676C';
 
@@ -41,10 +41,14 @@ export function getSurfaceColor(appearance: WidgetAppearance): string {
     return blendColors(WHITE, BLACK, PHOTO_SCRIM_OPACITY);
   }
   const { bgColor, opacity } = appearance;
-  const wallpaper = isLightColor(bgColor) ? ASSUMED_WALLPAPERS.light : ASSUMED_WALLPAPERS.dark;
-  return isMostlyTransparent(appearance)
-    ? wallpaper
-    : blendColors(wallpaper, bgColor, opacity / 100);
+  const isLight = isLightColor(bgColor);
+  const { dark, light } = ASSUMED_WALLPAPERS;
+  const worstCase = blendColors(isLight ? dark : light, bgColor, opacity / 100);
+  if (!isMostlyTransparent(appearance) && isLightColor(worstCase) === isLight) {
+    return worstCase;
+  }
+  // No text colour suits both wallpapers, so the chosen colour selects one.
+  return isLight ? light : dark;
 }
 
 export function getWidgetColors(appearance: WidgetAppearance): WidgetColors {

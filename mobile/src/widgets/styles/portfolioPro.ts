@@ -83,11 +83,12 @@ function createSummaryBody(
 
 function buildSummaryPage(context: PortfolioContext): PortfolioPage {
   const { totalPnl } = context.portfolio;
-  const isLoss = !context.isPrivacyModeOn && Number(totalPnl) < 0;
+  const { t } = context.localization;
+  const label = t(Number(totalPnl) < 0 ? 'widget.loss' : 'widget.profit');
   const summary = buildPortfolioSummary(
     context,
     totalPnl,
-    context.localization.t(isLoss ? 'widget.loss' : 'widget.profit'),
+    context.isPrivacyModeOn ? t('widget.pnl') : label,
   );
   return {
     createBody: size => createSummaryBody(context, summary, size),
