@@ -169,6 +169,16 @@ describe('the candle cache', () => {
   });
 });
 
+test('the large widget stops loading when its first candle request fails', async () => {
+  const app = await startTestApp();
+  const widgetId = await placeConfiguredWidget(app, { style: 'large' });
+  app.markets.binance.fetchCandles.mockRejectedValue(new MarketSourceError('server', 'HTTP 500'));
+
+  await app.runCycle();
+
+  expect(getWidgetText(app, widgetId)).toContain('No chart data');
+});
+
 test('the time corner enqueues a manual refresh', async () => {
   const { app, widgetId } = await startAppWithLargeWidget();
 

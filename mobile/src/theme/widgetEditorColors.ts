@@ -25,12 +25,12 @@ export type Swatch = (typeof BACKGROUND_SWATCHES | typeof BORDER_SWATCHES)[numbe
 /** The wallpapers behind previews: a diagonal gradient, and a highlight from the top right corner. */
 export const BACKDROP_GRADIENTS = {
   dark: {
-    base: ['#46347F', '#221C40', '#2E2138', '#A4562B'],
-    highlight: [applyOpacity('#14607A', 0.7), applyOpacity('#14607A', 0)],
+    base: ['#503C94', '#2E2558', '#412B4A', '#B55F2E'],
+    highlight: [0.8, 0.1, 0, 0].map(opacity => applyOpacity('#14607A', opacity)),
   },
   light: {
     base: ['#CDC3F7', '#E9E6F7', '#F6EAE6', '#FFCBA1'],
-    highlight: [applyOpacity('#A9E2F2', 0.8), applyOpacity('#A9E2F2', 0)],
+    highlight: [0.9, 0.1, 0, 0].map(opacity => applyOpacity('#A9E2F2', opacity)),
   },
 };
 export type BackdropTone = keyof typeof BACKDROP_GRADIENTS;

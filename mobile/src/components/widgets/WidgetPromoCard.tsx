@@ -43,8 +43,8 @@ export default function WidgetPromoCard(): ReactElement | null {
   return (
     <Card variant="rows" style={styles.card}>
       <FocusPressable
-        aria-label={t('configurator.promo.action')}
-        accessibilityHint={t('configurator.promo.title')}
+        aria-label={t('configurator.promo.title')}
+        accessibilityHint={t('configurator.promo.action')}
         onPress={() => navigation.navigate('Widgets')}
         style={styles.link}
       >

@@ -53,16 +53,20 @@ function refreshSeries(
     if (!hasElapsed(series?.fetchedAt ?? null, maxAgeMs, Date.now())) {
       return;
     }
+    const cachedCandles = series?.candles ?? [];
     const sendRequest = (source: MarketSource): Promise<Candle[]> =>
-      fetchNewestCandles(source, pair.symbol, timeframe, series?.candles ?? []);
+      fetchNewestCandles(source, pair.symbol, timeframe, cachedCandles);
     await taskCoordinator.runShared(`widgetCandles:${pairId}:${timeframe}`, async () => {
       try {
         const candles = await dispatch(callExchange(pair.exchange, sendRequest, options));
         dispatch(storeWidgetCandles({ pairId, timeframe, candles, fetchedAt: Date.now() }));
       } catch (error) {
-        // After a failed request the cached series keeps its `fetchedAt`, and so turns stale.
         if (!(error instanceof MarketSourceError)) {
           throw error;
+        }
+        // Cached candles keep their `fetchedAt` and turn stale. An empty series ends the loading state.
+        if (cachedCandles.length === 0) {
+          dispatch(storeWidgetCandles({ pairId, timeframe, candles: [], fetchedAt: Date.now() }));
         }
       }
     });
@@ -77,6 +81,7 @@ export function refreshWidgetCandles(
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const displayedMaxAgeMs = options.isManual ? 0 : DISPLAYED_SERIES_MAX_AGE_MS;
+    // Shorter than one classic interval, so that each of its cycles renews the series.
     const prefetchMaxAgeMs = getWidgetMaxAgeMs(getState().settings) / 3;
     await Promise.all([
       dispatch(refreshSeries(pair, timeframe, displayedMaxAgeMs, options)),

@@ -7,7 +7,7 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { palette, sizes } from '../../../theme';
+import { applyOpacity, palette, sizes } from '../../../theme';
 import { useHapticTick } from '../../hooks/useHapticTick';
 
 /** The horizontal padding of Android's SeekBar. */
@@ -59,7 +59,7 @@ export default function IntegerSlider({ label, value, maxValue, onChange }: Prop
         onValueChange={newValue => onChange(Math.round(newValue))}
         onSlidingComplete={playHapticTick}
         minimumTrackTintColor={palette.accent}
-        maximumTrackTintColor={palette.textTertiary}
+        maximumTrackTintColor={applyOpacity(palette.textTertiary, 0.5)}
         thumbTintColor={palette.accent}
         thumbSize={sizes.iconSmall}
       />

@@ -86,7 +86,7 @@ export default function PresetPicker({ appearance, onChange, onPickPhoto }: Prop
           {photoFileName !== null && (
             <Image
               source={{ uri: photoPicker.getPhotoUri(photoFileName) }}
-              style={StyleSheet.absoluteFill}
+              style={[StyleSheet.absoluteFill, styles.photo]}
             />
           )}
           <ThemedIcon icon={photoFileName === null ? ImageIcon : Check} color="textPrimary" />
@@ -106,5 +106,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginHorizontal: space.x1,
   },
+  photo: { opacity: 0.45 },
   outlinedTile: { borderWidth: 2 },
 });

@@ -33,7 +33,7 @@ export default function SliderRow({
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', gap: space.x1, paddingHorizontal: space.x3 },
-  label: { maxWidth: '50%', minWidth: '32%' },
-  value: { minWidth: 40 },
+  row: { alignItems: 'center', flexDirection: 'row', gap: space.x2, paddingHorizontal: space.x3 },
+  label: { maxWidth: '50%', minWidth: '34%' },
+  value: { minWidth: 36 },
 });

@@ -4,7 +4,7 @@ import { useServices } from '../../../platform/ServicesContext';
 import { BACKDROP_GRADIENTS, type BackdropTone } from '../../../theme/widgetEditorColors';
 
 const BASE_DIRECTION = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
-const HIGHLIGHT_DIRECTION = { start: { x: 1, y: 0 }, end: { x: 0.5, y: 0.5 } };
+const HIGHLIGHT_DIRECTION = { start: { x: 1, y: 0 }, end: { x: 0, y: 1 } };
 
 type Props = { tone?: BackdropTone; style?: StyleProp<ViewStyle>; children?: ReactNode };
 

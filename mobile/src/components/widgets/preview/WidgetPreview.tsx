@@ -8,6 +8,7 @@ import type { RootState } from '../../../store/types';
 import { selectWidgetData } from '../../../store/widgets/selectWidgetData';
 import { buildWidgetDisplayList } from '../../../widgets/buildWidgetDisplayList';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useIsVisible } from '../../hooks/useIsVisible';
 import { useNow } from '../../hooks/useNow';
 import DisplayListView from '../DisplayListView';
 
@@ -22,9 +23,12 @@ export default function WidgetPreview({ config, size }: Props): ReactElement {
   const { photoPicker } = useServices();
   const now = useNow();
   const [frame, setFrame] = useState<SizeDp | null>(null);
-  // `useSelector` requires the same result for the same state.
+  const isVisible = useIsVisible();
   const data = useAppSelector(
+    // `useSelector` requires the same result for the same state.
     lruMemoize((state: RootState) => selectWidgetData(state, config, now)),
+    // The gallery stays mounted behind the editor, and must not be rebuilt for each new price.
+    (previousData, nextData) => previousData === nextData || !isVisible,
   );
   const displayList = buildWidgetDisplayList(config, data, size);
   // A list is larger than `size` below its style's minimum; the launcher also scales it to fit.
