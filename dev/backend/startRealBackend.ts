@@ -2,6 +2,7 @@ import { EXCHANGE_IDS, type Listing } from '@goldwick/market-data';
 import { createBackend, type Backend } from '../../backend/src/createBackend';
 import { lockKnownAssets, updateExchangeState } from '../../backend/src/db/exchangeStates';
 import { insertListings } from '../../backend/src/db/listings';
+import { runJobIfDue, SCHEDULED_JOBS } from '../../backend/src/jobs/scheduledJobs';
 import { checkListings } from '../../backend/src/services/checkListings';
 import { refreshFxRates } from '../../backend/src/services/refreshFxRates';
 import { refreshNews } from '../../backend/src/services/refreshNews';
@@ -44,6 +45,11 @@ function createImplementation({ server, context, cacheLoader }: Backend): Backen
   };
 }
 
+/** Completes the startup runs, which would otherwise race with the first controls. */
+async function runDueJobs({ context }: Backend): Promise<void> {
+  await Promise.all(SCHEDULED_JOBS.map(job => runJobIfDue(context, job)));
+}
+
 /** Runs the production backend on loopback stand-ins. Every route has data on return. */
 export async function startRealBackend(options: RealBackendOptions): Promise<DevBackend> {
   const { databaseUrl, simulatorUrl, port = 0 } = options;
@@ -68,6 +74,8 @@ export async function startRealBackend(options: RealBackendOptions): Promise<Dev
       trustedProxies: [],
     });
     const devBackend = await serveDevBackend(createImplementation(backend), environment, port);
+    await runDueJobs(backend);
+    // After a restart no job may be due, but the stored data belongs to the previous stand-ins.
     await devBackend.checkListings();
     await devBackend.refreshMarketData();
     backend.startJobs();

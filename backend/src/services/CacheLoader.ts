@@ -10,13 +10,17 @@ import type { ServiceContext } from './ServiceContext';
 export class CacheLoader {
   readonly responseCache: ResponseCache = new Map();
   private listingsSnapshot: ListingsSnapshot = { listings: [], checkTimes: new Map() };
+  private lastReload = Promise.resolve();
 
   constructor(private readonly context: ServiceContext) {}
 
-  /** A failure leaves the cached responses in use. */
-  async reloadResponses(): Promise<void> {
-    await this.reloadListings();
-    await this.reloadStoredResponses();
+  /** Reloads run in call order, so an older read never replaces a newer one. A failure keeps the cache. */
+  reloadResponses(): Promise<void> {
+    this.lastReload = Promise.allSettled([this.lastReload]).then(async () => {
+      await this.reloadListings();
+      await this.reloadStoredResponses();
+    });
+    return this.lastReload;
   }
 
   /** Needs no database, so coverage also expires during an outage and the app takes over. */

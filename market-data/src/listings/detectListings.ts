@@ -12,7 +12,7 @@ export const LISTING_RETENTION_MS = 30 * DAY_MS;
 /** More new tokens than this in one check means that the seed was incomplete. */
 const MAX_LISTINGS_PER_CHECK = 100;
 
-export type ListingCheck = {
+type ListingCheck = {
   exchange: ExchangeId;
   /** The `knownAssets` of the previous detection; empty before the first one. */
   knownAssets: string[];
@@ -21,7 +21,7 @@ export type ListingCheck = {
   now: number;
 };
 
-export type ListingDetection = {
+type ListingDetection = {
   /** Every base asset ever seen trading. It only grows, so a resumed pair is not a listing. */
   knownAssets: string[];
   listings: Listing[];
