@@ -14,7 +14,12 @@ export type TickerOptions = {
   displayedSymbols?: string[];
 };
 
-export type CandleQuery = { limit: number; endTime?: number };
+export type CandleQuery = {
+  limit: number;
+  endTime?: number;
+  /** Omits the candles before the one that contains this time, which saves paging on an idle pair. */
+  startTime?: number;
+};
 
 /** Every method rejects with `MarketSourceError`. Times are epoch milliseconds. */
 export interface MarketSource {

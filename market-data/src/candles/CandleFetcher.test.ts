@@ -57,6 +57,27 @@ test('reaches across idle periods to fill the limit', async () => {
   expect(listOpenTimes(candles)).toEqual(['2027-01-13T03:00', '2027-01-13T11:30']);
 });
 
+test('stops paging at startTime', async () => {
+  await fetchKucoinCandles([], '1m', { limit: 2, startTime: Date.parse('2027-01-13T12:06Z') });
+
+  expect(server.requestUrls).toHaveLength(1);
+});
+
+test.each([
+  ['1d', '2027-01-05T00:00'],
+  ['1w', '2027-01-04T00:00'],
+])('starts with the %s candle that contains startTime', async (timeframe, expectedTime) => {
+  const query = { limit: 50, startTime: Date.parse('2027-01-05T18:00Z') };
+
+  const candles = await fetchKucoinCandles(
+    ['2027-01-03', '2027-01-04', '2027-01-05'],
+    timeframe,
+    query,
+  );
+
+  expect(listOpenTimes(candles)).toEqual([expectedTime]);
+});
+
 test('bounds the requests for a pair that never traded', async () => {
   const candles = await fetchKucoinCandles([], '1m', { limit: 2 });
 

@@ -55,32 +55,37 @@ export class CandleFetcher {
   private async fetchAggregated(
     symbol: string,
     timeframe: Timeframe,
-    { limit, endTime }: CandleQuery,
+    { limit, endTime, startTime = EARLIEST_TIME }: CandleQuery,
   ): Promise<Candle[]> {
     const days = await this.fetchSeries(symbol, '1d', {
       limit: limit * (timeframe === '1w' ? 7 : 31),
+      startTime: getCandleOpenTime(startTime, timeframe),
       endTime: endTime && getCandleCloseTime(getCandleOpenTime(endTime - 1, timeframe), timeframe),
     });
     // A bucket that opens before the history does lacks its first days.
-    const startTime = getCandleHistoryStartTime(
+    const historyStartTime = getCandleHistoryStartTime(
       this.exchange,
       timeframe,
       this.api.client.estimateExchangeTime(),
     );
     return aggregateCandles(days, timeframe)
-      .filter(({ openTime }) => openTime >= startTime)
+      .filter(({ openTime }) => openTime >= historyStartTime)
       .slice(-limit);
   }
 
-  private async fetchPages(series: Series, { limit, endTime }: CandleQuery): Promise<Candle[]> {
+  private async fetchPages(
+    series: Series,
+    { limit, endTime, startTime = EARLIEST_TIME }: CandleQuery,
+  ): Promise<Candle[]> {
     const { pageSize, paging, fetchPage } = this.api.candles;
     const maxPageCount = Math.ceil(limit / pageSize) + MAX_EXTRA_PAGE_COUNT;
+    const firstOpenTime = getCandleOpenTime(startTime, series.timeframe);
     let candles: Candle[] = [];
     let cursorTime = endTime ?? Infinity;
 
     for (let pageIndex = 0; pageIndex < maxPageCount; pageIndex += 1) {
       const missingCount = limit - candles.length;
-      if (missingCount <= 0 || cursorTime <= EARLIEST_TIME) {
+      if (missingCount <= 0 || cursorTime <= Math.max(firstOpenTime, EARLIEST_TIME)) {
         break;
       }
       const growth = paging === 'timeRange' ? RANGE_GROWTH_FACTOR ** pageIndex : 1;
@@ -92,12 +97,12 @@ export class CandleFetcher {
       const rows = await fetchPage(query);
       const page = sortDistinctCandles(rows).filter(({ openTime }) => openTime < cursorTime);
       candles = [...page, ...candles];
-      if (this.isLastPage(query, page.length)) {
+      if (this.isLastPage(query, page.length, firstOpenTime)) {
         break;
       }
       cursorTime = page[0]?.openTime ?? query.startTime;
     }
-    return candles.slice(-limit);
+    return candles.filter(({ openTime }) => openTime >= firstOpenTime).slice(-limit);
   }
 
   private buildPageQuery(series: Series, limit: number, cursorTime: number): CandlePageQuery {
@@ -115,10 +120,14 @@ export class CandleFetcher {
     };
   }
 
-  private isLastPage({ limit }: CandlePageQuery, rowCount: number): boolean {
+  private isLastPage(
+    { limit, startTime }: CandlePageQuery,
+    rowCount: number,
+    firstOpenTime: number,
+  ): boolean {
     const { paging, pageSize } = this.api.candles;
     if (paging === 'timeRange') {
-      return rowCount === 0 && limit === pageSize;
+      return startTime <= firstOpenTime || (rowCount === 0 && limit === pageSize);
     }
     return paging === 'none' || rowCount < limit;
   }
