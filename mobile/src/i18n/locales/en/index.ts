@@ -11,6 +11,7 @@ import portfolio from './portfolio.json';
 import calculator from './calculator.json';
 import news from './news.json';
 import settings from './settings.json';
+import backup from './backup.json';
 
 export default {
   common,
@@ -26,4 +27,5 @@ export default {
   calculator,
   news,
   settings,
+  backup,
 };
