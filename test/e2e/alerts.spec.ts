@@ -5,7 +5,7 @@ test.beforeEach(async ({ launcher, simulator }) => {
   const { app } = launcher;
   simulator.setPrice('BTC', 69_900);
   await launcher.openPage();
-  await app.getByText('69,900.00').waitFor();
+  await app.getByRole('button', { name: /Binance 69,900.00/ }).waitFor();
   await app.getByRole('tab', { name: 'Alerts', exact: true }).click();
   await app.getByRole('button', { name: 'New alert' }).click();
   await app.getByLabel('Target price in USDT').fill('70,000');
