@@ -16,7 +16,9 @@ export default function ChartFrame({ layout, children }: Props): ReactElement {
   return (
     <View style={styles.frame}>
       <PriceAxis layout={layout} />
-      <View style={[styles.plot, { width: plotWidth }]}>{children}</View>
+      <View testID="chart-plot" style={[styles.plot, { width: plotWidth }]}>
+        {children}
+      </View>
       {priceLevels.map(level => (
         <PriceLevelMarker
           key={level.kind === 'alert' ? level.price : level.kind}
@@ -30,6 +32,6 @@ export default function ChartFrame({ layout, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { inset: 0, pointerEvents: 'none', position: 'absolute', userSelect: 'none' },
+  frame: { inset: 0, pointerEvents: 'none', position: 'absolute' },
   plot: { flex: 1, overflow: 'hidden' },
 });

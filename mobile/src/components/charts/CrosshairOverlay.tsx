@@ -59,7 +59,7 @@ export default function CrosshairOverlay({
 }
 
 const styles = StyleSheet.create({
-  overlay: { inset: 0, pointerEvents: 'none', position: 'absolute', userSelect: 'none' },
+  overlay: { inset: 0, pointerEvents: 'none', position: 'absolute' },
   timeTagSlot: {
     alignItems: 'center',
     bottom: 2,

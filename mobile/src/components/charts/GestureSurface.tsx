@@ -112,7 +112,7 @@ function GestureSurface({ liveViewport, bounds, onCrosshairChange }: Props): Rea
 
   return (
     <GestureDetector gesture={gesture}>
-      <View testID="chart-surface" collapsable={false} style={StyleSheet.absoluteFill} />
+      <View collapsable={false} style={StyleSheet.absoluteFill} />
     </GestureDetector>
   );
 }
