@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@goldwick/market-data';
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as seriesPaths from '../../mobile/src/domain/chart/seriesPaths';
+import { upsertAlert } from '../../mobile/src/store/alerts/alertsSlice';
 import {
   LAST_OPEN_TIME,
   listPriceLabels,
@@ -11,8 +12,9 @@ import {
   serveCloses,
   startChartApp,
 } from '../chartDriver';
+import { buildPriceAlert } from '../fixtures/alerts';
 import { buildRisingPrices } from '../fixtures/candles';
-import { buildCandle } from '../fixtures/pairs';
+import { buildCandle, buildPairRef } from '../fixtures/pairs';
 import { advanceTime } from '../renderApp';
 import type { TestApp } from '../TestApp';
 
@@ -73,6 +75,19 @@ describe('series', () => {
     await pressControl('switch', 'Moving averages');
 
     expect(screen.queryByText(/MA5/)).toBeNull();
+  });
+
+  test('draws only the active alerts of the pair', async () => {
+    const alerts = [
+      buildPriceAlert({ id: 'active', target: '69905' }),
+      buildPriceAlert({ id: 'disabled', target: '69906', state: 'disabled' }),
+      buildPriceAlert({ id: 'okx', target: '69907', pair: buildPairRef({ exchange: 'okx' }) }),
+    ];
+    await Promise.all(alerts.map(alert => app.saveChange(upsertAlert(alert))));
+
+    await renderChart(app);
+
+    expect(screen.getByTestId('alert-tag')).toHaveTextContent('69,905.00');
   });
 
   test('moves the price tag with the live price', async () => {
@@ -162,15 +177,25 @@ describe('crosshair', () => {
     );
     await renderChart(app);
 
-    await moveCrosshair({ x: 216, y: 100 });
+    await moveCrosshair({ x: 212, y: 100 });
 
     expect(screen.getByTestId('candle-tooltip')).toHaveTextContent(/Jan 8, 05:00/);
+  });
+
+  test('keeps its price when a live update refits the axis', async () => {
+    await renderChart(app);
+    await moveCrosshair({ x: 100, y: 12 });
+
+    app.markets.binance.setTicker({ lastPrice: 71_000 });
+    await advanceTime(5000);
+
+    expect(screen.getAllByTestId('crosshair-tag')[0]).toHaveTextContent('69,900.00');
   });
 
   test('plays one haptic tick per candle', async () => {
     await renderChart(app);
 
-    for (const x of [224, 223, 216]) {
+    for (const x of [220, 219, 212]) {
       await moveCrosshair({ x, y: 100 });
     }
 

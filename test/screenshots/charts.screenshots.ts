@@ -3,21 +3,21 @@ import { saveScreenshot } from './saveScreenshot';
 
 test('chart in portrait', async ({ chart, page, preview }) => {
   await chart.openPair({ seed: 'sample' });
-  await page.getByRole('tab', { name: '4 hours' }).tap();
+  await page.getByRole('tab', { name: '4 hours' }).click();
   await saveScreenshot(page, 'chart');
   await chart.startLongPress(0.6, 0.45);
   await chart.touchScreen.endTouch();
   await saveScreenshot(page, 'chart-crosshair');
-  await page.getByRole('button', { name: 'Share chart' }).tap();
+  await page.getByRole('button', { name: 'Share chart' }).click();
   const { bytes } = await preview.readSharedFile();
 
-  await page.getByRole('radio', { name: 'Line' }).tap();
-  await page.getByRole('tab', { name: '1 month' }).tap();
-  await page.getByRole('button', { name: 'Chart options' }).tap();
-  await page.getByRole('switch', { name: 'Log scale' }).tap();
+  await page.getByRole('radio', { name: 'Line' }).click();
+  await page.getByRole('tab', { name: '1 month' }).click();
+  await page.getByRole('button', { name: 'Chart options' }).click();
+  await page.getByRole('switch', { name: 'Log scale' }).click();
   await saveScreenshot(page, 'chart-options');
-  await page.getByRole('switch', { name: 'Moving averages' }).tap();
-  await page.getByRole('button', { name: 'Done' }).tap();
+  await page.getByRole('switch', { name: 'Moving averages' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
   await chart.startPan(0.02, 1);
   await chart.touchScreen.endTouch();
   await saveScreenshot(page, 'chart-history-end');
@@ -31,12 +31,12 @@ test('chart in landscape', async ({ chart, page }) => {
   await page.setViewportSize({ width: 844, height: 390 });
   await chart.openPair({ seed: 'sample' });
   await saveScreenshot(page, 'chart-landscape');
-  await page.getByRole('button', { name: 'Hide menu' }).tap();
+  await page.getByRole('button', { name: 'Hide menu' }).click();
   await chart.waitForRest();
   await chart.startLongPress(0.66);
   await chart.touchScreen.endTouch();
   await saveScreenshot(page, 'chart-landscape-collapsed');
-  await page.getByRole('button', { name: 'Show menu' }).tap();
+  await page.getByRole('button', { name: 'Show menu' }).click();
   await page.setViewportSize({ width: 640, height: 320 });
   await saveScreenshot(page, 'chart-landscape-small');
 });
@@ -62,7 +62,7 @@ test('chart states', async ({ chart, page, preview, simulator }) => {
   await preview.setAirplaneMode(true);
   await page.getByText(/chart stale since/).waitFor();
   await saveScreenshot(page, 'chart-stale');
-  await page.getByRole('tab', { name: '1 day' }).tap();
+  await page.getByRole('tab', { name: '1 day' }).click();
   await saveScreenshot(page, 'chart-error');
 
   await chart.openPair();
@@ -72,6 +72,6 @@ test('chart states', async ({ chart, page, preview, simulator }) => {
 
   await chart.openPair({}, 'okx', 'ETH-USDT');
   simulator.setFailure('okx', 'timeout');
-  await page.getByRole('tab', { name: '1 week' }).tap();
+  await page.getByRole('tab', { name: '1 week' }).click();
   await saveScreenshot(page, 'chart-loading');
 });

@@ -15,9 +15,10 @@ const TEXT_COLORS = {
 
 type Props = { kind: keyof typeof TEXT_COLORS; text: string; style?: StyleProp<ViewStyle> };
 
-export function estimateTagWidth(priceText: string): number {
+/** The width of the tag of `priceText`, and its gap to the plot. */
+export function estimatePriceAxisWidth(priceText: string): number {
   const textWidth = estimateNumberWidth(priceText, textStyles.axisLabel.fontSize);
-  return Math.ceil(textWidth) + 2 * (space.x1 + BORDER_WIDTH);
+  return Math.ceil(textWidth) + 2 * (space.x1 + BORDER_WIDTH) + space.x1;
 }
 
 /** Returns the style that centres a tag on `y` of the price axis. */

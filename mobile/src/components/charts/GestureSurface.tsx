@@ -10,7 +10,7 @@ import {
 } from 'react-native-gesture-handler';
 import { withDecay, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Crosshair } from '../../domain/chart/crosshair';
+import type { ChartPointer } from '../../domain/chart/crosshair';
 import {
   clampValue,
   clampViewport,
@@ -29,7 +29,8 @@ const SNAP_DURATION_MS = 90;
 type Props = {
   liveViewport: LiveViewport;
   bounds: ViewportBounds;
-  onCrosshairChange: (crosshair: Crosshair | null) => void;
+  /** Receives the pointer of a long press, and null when another gesture starts. */
+  onPointerChange: (pointer: ChartPointer | null) => void;
 };
 
 function readViewport({ endPosition, candleSpacing }: LiveViewport): Viewport {
@@ -48,17 +49,17 @@ function snapToCandle({ endPosition }: LiveViewport): void {
   endPosition.set(withTiming(Math.round(endPosition.get()), { duration: SNAP_DURATION_MS }));
 }
 
-function GestureSurface({ liveViewport, bounds, onCrosshairChange }: Props): ReactElement {
+function GestureSurface({ liveViewport, bounds, onPointerChange }: Props): ReactElement {
   const hideCrosshair = (): void => {
     'worklet';
-    scheduleOnRN(onCrosshairChange, null);
+    scheduleOnRN(onPointerChange, null);
   };
   const moveCrosshair = ({ x, y }: { x: number; y: number }): void => {
     'worklet';
     const { firstPosition, lastPosition, plotWidth } = bounds;
     const plotX = clampValue(x, 1, plotWidth - 1);
     const position = Math.round(getPositionAtX(plotX, readViewport(liveViewport), plotWidth));
-    scheduleOnRN(onCrosshairChange, {
+    scheduleOnRN(onPointerChange, {
       position: clampValue(position, firstPosition, lastPosition),
       y,
     });

@@ -1,24 +1,15 @@
 import type { PairRef, Timeframe } from '@goldwick/market-data';
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
-import {
-  useEffect,
-  useImperativeHandle,
-  useMemo,
-  useState,
-  type ReactElement,
-  type Ref,
-} from 'react';
+import { useEffect, useImperativeHandle, useMemo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CandleSeries } from '../../domain/chart/candleSeries';
 import { buildChartLayout } from '../../domain/chart/chartLayout';
 import type { ChartOptions } from '../../domain/chart/chartSettings';
-import { getCrosshairPrice, type Crosshair } from '../../domain/chart/crosshair';
 import { getPositionX } from '../../domain/chart/viewport';
 import { useServices } from '../../platform/ServicesContext';
 import { sizes, space } from '../../theme';
 import CircleButton from '../common/CircleButton';
-import { useHapticTick } from '../hooks/useHapticTick';
 import ChartAccessibilityTarget from './ChartAccessibilityTarget';
 import { createChartCommands } from './chartCommands';
 import ChartPlot from './ChartPlot';
@@ -30,6 +21,7 @@ import RemoteControls from './RemoteControls';
 import type { VisibleRange } from './StaticChart';
 import { TIME_AXIS_HEIGHT } from './TimeAxis';
 import { useChartViewport } from './useChartViewport';
+import { useCrosshair } from './useCrosshair';
 import { usePlotSize } from './usePlotSize';
 
 const ALERT_FIT_RATIO = 0.3;
@@ -61,7 +53,6 @@ export default function InteractiveChart({
 }: InteractiveChartProps): ReactElement {
   const { t } = useTranslation();
   const { isTv } = useServices().device;
-  const playHapticTick = useHapticTick();
   const { priceDecimals } = pair;
   const { candles, originIndex, historyStatus } = series;
   const { plotWidth, plotHeight, handleLayout } = usePlotSize(
@@ -71,8 +62,6 @@ export default function InteractiveChart({
   );
   const chartViewport = useChartViewport(series, plotWidth, initialCandleSpacing);
   const { viewport, liveViewport, bounds } = chartViewport;
-  const [crosshair, setCrosshair] = useState<Crosshair | null>(null);
-  const commands = createChartCommands(chartViewport, crosshair, setCrosshair);
 
   const layout = useMemo(
     () =>
@@ -89,16 +78,13 @@ export default function InteractiveChart({
     [alertPrices, options, plotHeight, plotWidth, priceDecimals, series, viewport],
   );
 
-  const crosshairPosition = crosshair?.position;
-  const selectedIndex = (crosshairPosition ?? bounds.lastPosition) + originIndex;
-  const selectedCandle = candles[selectedIndex];
+  const { crosshair, setCrosshair, handlePointerChange } = useCrosshair(layout);
+  const commands = createChartCommands(chartViewport, crosshair, setCrosshair);
+  const selectedIndex = (crosshair?.position ?? bounds.lastPosition) + originIndex;
+  const candle = candles[selectedIndex];
   const selection =
-    crosshair && selectedCandle && layout
-      ? {
-          candle: selectedCandle,
-          position: crosshair.position,
-          price: getCrosshairPrice(crosshair, selectedCandle, layout),
-        }
+    crosshair && candle
+      ? { candle, position: crosshair.position, price: crosshair.price ?? candle.close }
       : null;
   const visibleCount = plotWidth / viewport.candleSpacing;
   const firstCandleX = getPositionX(bounds.firstPosition, viewport, plotWidth);
@@ -111,12 +97,6 @@ export default function InteractiveChart({
     crosshairPrice: selection?.price ?? null,
     visibleRange: { endPosition: viewport.endPosition, candleCount: visibleCount },
   }));
-
-  useEffect(() => {
-    if (crosshairPosition !== undefined) {
-      playHapticTick();
-    }
-  }, [crosshairPosition, playHapticTick]);
 
   // `originIndex` repeats the request when a short page leaves the first candle within reach.
   useEffect(() => {
@@ -144,7 +124,7 @@ export default function InteractiveChart({
             <GestureSurface
               liveViewport={liveViewport}
               bounds={bounds}
-              onCrosshairChange={setCrosshair}
+              onPointerChange={handlePointerChange}
             />
             <HistoryNotice status={historyStatus} width={firstCandleX} onRetry={onLoadOlder} />
             {isInHistory && !isTv && (

@@ -52,7 +52,7 @@ export function createChartCommands(
     const position = crosshair
       ? clampValue(crosshair.position + step, firstPosition, lastPosition)
       : viewport.endPosition;
-    setCrosshair({ position, y: null });
+    setCrosshair({ position, price: null });
     revealPosition(position, viewport);
   }
 

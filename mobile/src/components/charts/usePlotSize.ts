@@ -2,7 +2,7 @@ import type { Candle } from '@goldwick/market-data';
 import { useMemo, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { useFormatter } from '../hooks/storeHooks';
-import { estimateTagWidth } from './AxisTag';
+import { estimatePriceAxisWidth } from './AxisTag';
 
 type PlotSize = {
   /** Zero until the chart's view has been measured. */
@@ -22,7 +22,7 @@ export function usePlotSize(
   const [size, setSize] = useState({ width: 0, height: 0 });
   const priceAxisWidth = useMemo(() => {
     const maxPrice = candles.reduce((max, candle) => Math.max(max, candle.high), 0);
-    return estimateTagWidth(formatter.formatFixed(maxPrice, priceDecimals));
+    return estimatePriceAxisWidth(formatter.formatFixed(maxPrice, priceDecimals));
   }, [candles, formatter, priceDecimals]);
 
   return {

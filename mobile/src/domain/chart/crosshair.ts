@@ -1,23 +1,20 @@
-import type { Candle } from '@goldwick/market-data';
 import type { ChartLayout } from './chartLayout';
 import { clampValue } from './viewport';
 
+/** The candle position and the y coordinate under a finger. */
+export type ChartPointer = { position: number; y: number };
+
 export type Crosshair = {
-  /** The position of the selected candle. */
   position: number;
-  /** Null follows the candle's close, for input without a pointer. */
-  y: number | null;
+  /** A refit or rotation keeps this price. Null follows the close, for input without a pointer. */
+  price: number | null;
 };
 
-/** Returns a price that the pair can trade at: positive, and rounded to `priceDecimals`. */
-export function getCrosshairPrice(
-  { y }: Crosshair,
-  candle: Candle,
+/** The price is one that the pair can trade at: positive, and rounded to `priceDecimals`. */
+export function createCrosshair(
+  { position, y }: ChartPointer,
   { priceScale, pricePaneHeight, priceDecimals }: ChartLayout,
-): number {
-  if (y === null) {
-    return candle.close;
-  }
+): Crosshair {
   const price = priceScale.getPrice(clampValue(y, 0, pricePaneHeight));
-  return Number(Math.max(price, 10 ** -priceDecimals).toFixed(priceDecimals));
+  return { position, price: Number(Math.max(price, 10 ** -priceDecimals).toFixed(priceDecimals)) };
 }

@@ -14,6 +14,7 @@ import { useChartShare } from '../../components/charts/useChartShare';
 import ActionButton from '../../components/common/ActionButton';
 import { useAppSelector } from '../../components/hooks/storeHooks';
 import { useAppNavigation } from '../../components/hooks/useAppNavigation';
+import { useIsWideLayout } from '../../components/hooks/useIsWideLayout';
 import {
   SCREEN_POLLING_INTERVAL_MS,
   usePricePolling,
@@ -27,6 +28,7 @@ type Props = { pair: PairRef; onChoosePair: () => void };
 export default function PairChartView({ pair, onChoosePair }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isWideLayout = useIsWideLayout();
   const { width, height } = useWindowDimensions();
   const { timeframe, options, isSideMenuCollapsed } = useAppSelector(state => state.chartSettings);
   const priceState = usePriceState(pair);
@@ -74,7 +76,7 @@ export default function PairChartView({ pair, onChoosePair }: Props): ReactEleme
   return (
     <>
       {shareCard}
-      <View style={styles.screen}>
+      <View style={[styles.screen, isWideLayout && styles.wideScreen]}>
         {isLandscape && !isSideMenuCollapsed && (
           <ChartSideMenu pair={pair} alertButton={alertButton} onChoosePair={onChoosePair} />
         )}
@@ -110,6 +112,7 @@ export default function PairChartView({ pair, onChoosePair }: Props): ReactEleme
 
 const styles = StyleSheet.create({
   screen: { backgroundColor: palette.background, flex: 1, flexDirection: 'row' },
+  wideScreen: { paddingRight: space.x4, paddingVertical: space.x4 },
   main: { flex: 1, gap: space.x2, paddingBottom: space.x1, paddingHorizontal: space.gutter },
   toolbar: { alignItems: 'center', flexDirection: 'row', gap: space.x2, paddingBottom: space.x2 },
   alertButton: { flex: 1 },

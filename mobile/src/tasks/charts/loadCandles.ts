@@ -23,7 +23,13 @@ import { callExchange, getErrorKind } from '../refresh/callExchange';
 import type { RefreshOptions } from '../refresh/PriceRequest';
 import { readCachedSeries, writeCachedSeries } from './candleCache';
 
-const PAGE_CANDLE_COUNT = 300;
+/** Some exchanges build weeks and months from days, where a long page costs many requests. */
+const PAGE_SIZES: Partial<Record<Timeframe, number>> = { '1w': 120, '1M': 48 };
+const DEFAULT_PAGE_SIZE = 300;
+
+function getPageSize(timeframe: Timeframe): number {
+  return PAGE_SIZES[timeframe] ?? DEFAULT_PAGE_SIZE;
+}
 
 function fetchCandles(
   { exchange, symbol }: PairRef,
@@ -48,14 +54,14 @@ function fetchNewestCandles(
   return async (dispatch, getState) => {
     const exchangeTime = Date.now() + (getState().exchangeStatus[pair.exchange].clockOffsetMs ?? 0);
     const limit = lastCandle ? countCandlesSince(lastCandle, timeframe, exchangeTime) : Infinity;
-    if (lastCandle && limit < PAGE_CANDLE_COUNT) {
+    if (lastCandle && limit < getPageSize(timeframe)) {
       const candles = await dispatch(fetchCandles(pair, timeframe, { limit }, options));
       // A gap remains when the device's clock is behind, which makes `limit` too small.
       if (!hasGapAfter(lastCandle, candles)) {
         return candles;
       }
     }
-    return dispatch(fetchCandles(pair, timeframe, { limit: PAGE_CANDLE_COUNT }, options));
+    return dispatch(fetchCandles(pair, timeframe, { limit: getPageSize(timeframe) }, options));
   };
 }
 
@@ -124,7 +130,7 @@ export function loadOlderCandles(pair: PairRef, timeframe: Timeframe): AppThunk<
     }
     dispatch(storeCandleSeries({ key, series: { ...series, historyStatus: 'loading' } }));
     const page = await dispatch(
-      fetchCandles(pair, timeframe, { limit: PAGE_CANDLE_COUNT, endTime }, { isManual: true }),
+      fetchCandles(pair, timeframe, { limit: getPageSize(timeframe), endTime }, { isManual: true }),
     ).catch(() => null);
 
     // The series may have been replaced or evicted during the request.
