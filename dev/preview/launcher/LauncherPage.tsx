@@ -3,6 +3,7 @@ import type { PreviewHost } from '../host/PreviewHost';
 import AppWindow from './AppWindow';
 import DeviceControls from './DeviceControls';
 import HomeScreen from './HomeScreen';
+import ListingControls from './ListingControls';
 import MarketControls from './MarketControls';
 import NotificationList from './NotificationList';
 import PermissionControls from './PermissionControls';
@@ -30,6 +31,7 @@ export default function LauncherPage({ host }: Props): ReactElement {
         <NotificationList device={host.device} />
         <WidgetControls device={host.device} />
         <MarketControls host={host} />
+        <ListingControls host={host} />
         <DeviceControls host={host} />
         <PermissionControls host={host} />
         <ShareSheet items={host.sharedItems} />

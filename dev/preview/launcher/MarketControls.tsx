@@ -1,6 +1,7 @@
 import { EXCHANGE_IDS, type ExchangeId } from '@goldwick/market-data';
 import { useState, type ReactElement } from 'react';
 import { parseDecimalInput } from '../../../mobile/src/domain/numbers/parseDecimalInput';
+import { callBackendControl } from '../../backend/BackendControls';
 import {
   callSimulatorControl,
   SIMULATED_FAILURES,
@@ -14,7 +15,9 @@ const FAILURE_OPTIONS = ['none', ...SIMULATED_FAILURES] as const;
 
 type Props = { host: PreviewHost };
 
-export default function MarketControls({ host: { simulatorUrl } }: Props): ReactElement {
+export default function MarketControls({
+  host: { simulatorUrl, backendUrl },
+}: Props): ReactElement {
   const [coinText, setCoinText] = useState('BTC');
   const [priceText, setPriceText] = useState('70,050');
   const [exchange, setExchange] = useState<ExchangeId>('binance');
@@ -23,6 +26,11 @@ export default function MarketControls({ host: { simulatorUrl } }: Props): React
   );
   const coin = coinText.trim().toUpperCase();
   const price = parseDecimalInput(priceText, 'en')?.toNumber() ?? 0;
+
+  async function listToken(): Promise<void> {
+    await callSimulatorControl(simulatorUrl, 'listToken', exchange, coin);
+    await callBackendControl(backendUrl, 'checkListings');
+  }
 
   function changeFailure(failure: SimulatedFailure | 'none'): void {
     setFailures({ ...failures, [exchange]: failure });
@@ -62,9 +70,7 @@ export default function MarketControls({ host: { simulatorUrl } }: Props): React
           value={exchange}
           onChange={setExchange}
         />
-        <button onClick={() => callSimulatorControl(simulatorUrl, 'listToken', exchange, coin)}>
-          List token
-        </button>
+        <button onClick={listToken}>List token</button>
         <button onClick={() => callSimulatorControl(simulatorUrl, 'delistToken', exchange, coin)}>
           Delist token
         </button>

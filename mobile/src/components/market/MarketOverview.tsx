@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import Card from '../common/Card';
+import ListingTicker from '../listings/ListingTicker';
 import WidgetPromoCard from '../widgets/WidgetPromoCard';
 import FearGreedPanel from './FearGreedPanel';
 import MarketShortcuts from './MarketShortcuts';
@@ -15,6 +16,7 @@ export default function MarketOverview(): ReactElement {
         <FearGreedPanel />
         <MarketSummaryPanel />
       </Card>
+      <ListingTicker />
       <MarketShortcuts />
       <WidgetPromoCard />
     </View>

@@ -1,3 +1,4 @@
 import type { AreaScreens } from '../../config/routes';
+import ListingsScreen from './ListingsScreen';
 
-export const listingScreens: AreaScreens = {};
+export const listingScreens: AreaScreens = { Listings: ListingsScreen };

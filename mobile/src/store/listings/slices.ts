@@ -1,1 +1,5 @@
-export const listingSlices = [] as const;
+import { listingChecksSlice } from './listingChecksSlice';
+import { listingsSlice } from './listingsSlice';
+import { pushRegistrationSlice } from './pushRegistrationSlice';
+
+export const listingSlices = [listingsSlice, listingChecksSlice, pushRegistrationSlice] as const;
