@@ -89,8 +89,7 @@ export class CandleSearch {
     if (!this.candlesByWindow.has(key) && !this.hasRequestFailed) {
       const candles = await this.fetchCandles(candleWindow);
       this.hasRequestFailed = candles === null;
-      // Where idle candles are omitted, a response of `limit` rows starts before the window.
-      this.candlesByWindow.set(key, candles?.filter(({ openTime }) => openTime >= startTime) ?? []);
+      this.candlesByWindow.set(key, candles ?? []);
     }
     return this.candlesByWindow.get(key) ?? [];
   }

@@ -23,8 +23,8 @@ function fetchCandleWindow(
   { exchange, symbol, exchangeTime }: Pair,
   candleWindow: CandleWindow,
 ): AppThunk<Promise<Candle[] | null>> {
-  const { timeframe, endTime } = candleWindow;
-  const query = { limit: countCandles(candleWindow), endTime };
+  const { timeframe, startTime, endTime } = candleWindow;
+  const query = { limit: countCandles(candleWindow), startTime, endTime };
   return async dispatch => {
     if (endTime <= getCandleHistoryStartTime(exchange, timeframe, exchangeTime)) {
       return [];
