@@ -1,3 +1,4 @@
 import type { AreaScreens } from '../../config/routes';
+import CalculatorScreen from './CalculatorScreen';
 
-export const calculatorScreens: AreaScreens = {};
+export const calculatorScreens: AreaScreens = { Calculator: CalculatorScreen };

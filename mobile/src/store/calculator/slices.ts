@@ -1,1 +1,3 @@
-export const calculatorSlices = [] as const;
+import { calculatorSlice } from './calculatorSlice';
+
+export const calculatorSlices = [calculatorSlice] as const;

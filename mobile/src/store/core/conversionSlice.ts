@@ -8,6 +8,9 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { persistSlice } from '../persistence/persistSlice';
 
+/** Above the holding limit, so that one refresh cycle never evicts a pair that it needs. */
+const MAX_REFERENCE_PAIR_COUNT = 600;
+
 const conversionSchema = z.object({
   fx: fxResponseSchema.nullable(),
   lastFxRequestAt: z.number().nullable(),
@@ -36,8 +39,16 @@ const slice = createSlice({
       state.hasFxRequestFailed = payload.fx === null;
       state.lastFxRequestAt = payload.requestedAt;
     },
+    /** Evicts the oldest pair at the limit. A coin without a pair is looked up on its next use. */
     storeReferencePair(state, { payload }: PayloadAction<PairRef>) {
-      state.referencePairs[payload.base] = payload;
+      const otherPairs = Object.values(state.referencePairs).filter(
+        pair => pair.base !== payload.base,
+      );
+      const pairs = [...otherPairs, payload].slice(-MAX_REFERENCE_PAIR_COUNT);
+      state.referencePairs = Object.fromEntries(pairs.map(pair => [pair.base, pair]));
+    },
+    removeReferencePair(state, { payload: coin }: PayloadAction<string>) {
+      delete state.referencePairs[coin];
     },
   },
 });
@@ -47,4 +58,4 @@ export const conversionSlice = persistSlice(slice, {
   version: 1,
   schema: conversionSchema,
 });
-export const { storeFxResult, storeReferencePair } = slice.actions;
+export const { storeFxResult, storeReferencePair, removeReferencePair } = slice.actions;
