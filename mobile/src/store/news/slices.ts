@@ -1,1 +1,3 @@
-export const newsSlices = [] as const;
+import { newsSlice } from './newsSlice';
+
+export const newsSlices = [newsSlice] as const;
