@@ -1,5 +1,5 @@
 /** WCAG 2 level AA for normal text. */
-export const MIN_TEXT_CONTRAST = 4.5;
+const MIN_TEXT_CONTRAST = 4.5;
 export const WHITE = '#FFFFFF';
 export const BLACK = '#000000';
 

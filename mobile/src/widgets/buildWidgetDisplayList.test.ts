@@ -77,7 +77,7 @@ describe('content', () => {
     );
   });
 
-  test("names the quote of a multiCoin pair that differs from the footer's currency", () => {
+  test('names the quote of a multiCoin pair when the currencies are mixed', () => {
     const prices = [buildWidgetPrice(), buildWidgetPrice({ base: 'ETH', quote: 'BTC' })];
 
     expect(listTexts(buildSampleWidget('multiCoin', { data: { prices } }))).toContain('ETH/BTC');

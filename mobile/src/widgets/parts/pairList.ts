@@ -42,7 +42,7 @@ const MIN_GUTTER_TIME_LAYOUT_WIDTH = 420;
 const GUTTER_TIME_WIDTH = 48;
 const GUTTER_GAP = 4;
 
-export type PairEntry = CoinEntry & {
+type PairEntry = CoinEntry & {
   value: DisplayPrice | null;
   currency: string;
   spokenText: string;
@@ -130,16 +130,18 @@ export function buildPairListContent(
     prices.length > 0 ? prices.map(price => price.freshness).reduce(mergeFreshness) : null;
   const statusTimeline = buildStatusTimeline(context, freshness);
 
-  // The footer names the first price's currency, and a pair in any other currency names its own.
-  const mainCurrency = (prices[0] ?? pairEntries[0])?.currency;
-  const entries = pairEntries.map(entry =>
-    entry.currency === mainCurrency
-      ? entry
-      : { ...entry, name: formatPairName({ base: entry.coin, quote: entry.currency }) },
-  );
+  // The footer names a shared currency. With mixed currencies, each pair names its own.
+  const [currency, ...otherCurrencies] = new Set(pairEntries.map(entry => entry.currency));
+  const hasSharedCurrency = otherCurrencies.length === 0;
+  const entries = hasSharedCurrency
+    ? pairEntries
+    : pairEntries.map(entry => ({
+        ...entry,
+        name: formatPairName({ base: entry.coin, quote: entry.currency }),
+      }));
   const exchangeName = EXCHANGE_NAMES[config.exchange];
   const caption = {
-    texts: [`${exchangeName} · ${mainCurrency}`, exchangeName],
+    texts: hasSharedCurrency ? [`${exchangeName} · ${currency}`, exchangeName] : [exchangeName],
     warning: prices.some(price => price.rate) ? findDepegWarning(context) : undefined,
   };
 
