@@ -1,4 +1,5 @@
 import type { AreaScreens } from '../../config/routes';
+import BackupScreen from '../backup/BackupScreen';
 import AboutScreen from './AboutScreen';
 import BubbleSettingsScreen from './BubbleSettingsScreen';
 import LicensesScreen from './LicensesScreen';
@@ -7,6 +8,7 @@ import RemoveAdsScreen from './RemoveAdsScreen';
 
 export const settingsScreens: AreaScreens = {
   About: AboutScreen,
+  Backup: BackupScreen,
   BubbleSettings: BubbleSettingsScreen,
   Licenses: LicensesScreen,
   More: MoreScreen,

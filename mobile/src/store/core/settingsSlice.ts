@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '../../domain/settings';
+import { applyBackup } from '../backup/applyBackupAction';
 import { persistSlice } from '../persistence/persistSlice';
 import { applyFirstRunDefaults } from './firstRunAction';
 
@@ -12,9 +13,13 @@ const slice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(applyFirstRunDefaults, (settings, { payload }) => {
-      settings.defaultExchange ??= payload.exchange;
-    }),
+    builder
+      .addCase(applyFirstRunDefaults, (settings, { payload }) => {
+        settings.defaultExchange ??= payload.exchange;
+      })
+      .addCase(applyBackup, (settings, { payload }) => {
+        Object.assign(settings, payload.settings);
+      }),
 });
 
 export const settingsSlice = persistSlice(slice, {

@@ -1,6 +1,8 @@
 import { extractPairRef, getPairId, pairRefSchema, type PairRef } from '@goldwick/market-data';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
+import { mergeWatchlists } from '../../domain/backup/mergeBackup';
+import { applyBackup } from '../backup/applyBackupAction';
 import { persistSlice } from '../persistence/persistSlice';
 import { applyFirstRunDefaults } from './firstRunAction';
 
@@ -31,9 +33,15 @@ const slice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(applyFirstRunDefaults, (pairs, { payload }) =>
-      pairs.length === 0 ? payload.pairs : pairs,
-    ),
+    builder
+      .addCase(applyFirstRunDefaults, (pairs, { payload }) =>
+        pairs.length === 0 ? payload.pairs : pairs,
+      )
+      .addCase(
+        applyBackup,
+        (pairs, { payload }) =>
+          mergeWatchlists(pairs, payload.watchlist, MAX_WATCHLIST_PAIR_COUNT).items,
+      ),
 });
 
 export const watchlistSlice = persistSlice(slice, {

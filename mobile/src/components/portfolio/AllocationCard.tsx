@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { buildDonutPaths } from '../../domain/buildDonutPaths';
+import type { AllocationSlice } from '../../domain/portfolio/allocation';
+import { radii, space } from '../../theme';
+import Card from '../common/Card';
+import ThemedText from '../common/ThemedText';
+import { useLocalization } from '../hooks/storeHooks';
+
+const RADIUS = 48;
+const GEOMETRY = { centerX: RADIUS, centerY: RADIUS, outerRadius: RADIUS, innerRadius: 32, gap: 2 };
+
+type Props = { slices: AllocationSlice[] };
+
+export default function AllocationCard({ slices }: Props): ReactElement {
+  const { t, formatter } = useLocalization();
+  const paths = buildDonutPaths(
+    slices.map(slice => slice.fraction),
+    GEOMETRY,
+  );
+  return (
+    <Card style={styles.card}>
+      <View accessible role="img" aria-label={t('portfolio.allocation')}>
+        <Svg width={2 * RADIUS} height={2 * RADIUS}>
+          {slices.map(({ color }, index) => (
+            <Path key={color} d={paths[index]} fill={color} />
+          ))}
+        </Svg>
+      </View>
+      <View style={styles.legend}>
+        {slices.map(({ coin, fraction, color }) => (
+          <View key={color} accessible style={styles.entry}>
+            <View style={[styles.swatch, { backgroundColor: color }]} />
+            <ThemedText variant="labelMedium" numberOfLines={1} style={styles.name}>
+              {coin ?? t('widget.otherHoldings')}
+            </ThemedText>
+            <ThemedText variant="labelMedium" color="textSecondary" weight="regular">
+              {`${formatter.formatFixed(100 * fraction, 1)}%`}
+            </ThemedText>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', flexDirection: 'row', gap: space.x6, paddingHorizontal: space.x4 },
+  legend: { flex: 1, gap: space.x1 },
+  entry: { alignItems: 'center', flexDirection: 'row', gap: space.x2 },
+  swatch: { borderRadius: radii.full, height: space.x2, width: space.x2 },
+  name: { flex: 1 },
+});

@@ -1,0 +1,60 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { sizes, space } from '../../theme';
+import FocusPressable from '../common/FocusPressable';
+import OptionSheet from '../common/OptionSheet';
+import ThemedIcon from '../common/ThemedIcon';
+import ThemedText from '../common/ThemedText';
+
+type Props<Currency> = {
+  label: string;
+  currencies: readonly Currency[];
+  currency: Currency;
+  onSelect: (currency: Currency) => void;
+};
+
+export default function CurrencyButton<Currency extends string>({
+  label,
+  currencies,
+  currency,
+  onSelect,
+}: Props<Currency>): ReactElement {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <FocusPressable
+        aria-label={t('portfolio.currencyLabel', { name: label, currency: String(currency) })}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.button}
+      >
+        <ThemedText variant="labelMedium" color="accent" weight="bold">
+          {currency}
+        </ThemedText>
+        <ThemedIcon icon={ChevronDown} color="accent" size={sizes.iconSmall} />
+      </FocusPressable>
+      {isSheetOpen && (
+        <OptionSheet
+          title={label}
+          options={currencies.map(value => ({ value, label: value }))}
+          selectedValue={currency}
+          onSelect={onSelect}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: space.x1,
+    marginRight: -space.x2,
+    minHeight: sizes.control,
+    paddingHorizontal: space.x2,
+  },
+});

@@ -1,0 +1,34 @@
+import { BACKUP_SETTING_NAMES, type BackupData } from '../../domain/backup/backupFile';
+import {
+  countReplacedSettings,
+  mergeAlerts,
+  mergeHoldingLists,
+  mergeSnapshotRows,
+  mergeWatchlists,
+  type MergeCounts,
+} from '../../domain/backup/mergeBackup';
+import { MAX_WATCHLIST_PAIR_COUNT } from '../core/watchlistSlice';
+import type { RootState } from '../types';
+
+export type ImportPreview = Record<keyof BackupData, MergeCounts>;
+
+/** Returns a new object on each call. */
+export function selectBackupData(state: RootState): BackupData {
+  const { holdings, snapshots, alerts, watchlist, settings } = state;
+  return { holdings, snapshots: snapshots.rows, alerts, watchlist, settings };
+}
+
+export function selectImportPreview(state: RootState, backup: BackupData): ImportPreview {
+  return {
+    holdings: mergeHoldingLists(state.holdings, backup.holdings),
+    snapshots: mergeSnapshotRows(state.snapshots.rows, backup.snapshots),
+    alerts: mergeAlerts(state.alerts, backup.alerts),
+    watchlist: mergeWatchlists(state.watchlist, backup.watchlist, MAX_WATCHLIST_PAIR_COUNT),
+    settings: {
+      addedCount: 0,
+      replacedCount: countReplacedSettings(state.settings, backup.settings),
+      overLimitCount: 0,
+      maxCount: BACKUP_SETTING_NAMES.length,
+    },
+  };
+}
