@@ -15,6 +15,7 @@ import {
   selectHasUsdRate,
   selectHoldings,
 } from '../../store/portfolio/selectors';
+import { allocationColors } from '../../theme/allocationColors';
 import NoticeBanner from '../common/NoticeBanner';
 import { useAppSelector, useLocalization } from '../hooks/storeHooks';
 import PriceStatusBanner from '../prices/PriceStatusBanner';
@@ -58,7 +59,7 @@ export default function PortfolioOverview({
   const hasBaseRate = useAppSelector(state => selectHasUsdRate(state, valuation.currency));
   const [firstUnpricedHolding] = unpricedHoldings;
   const currencies = new Set([valuation.currency, ...listHoldingCurrencies(holdings)]);
-  const slices = buildAllocation(valuation);
+  const slices = buildAllocation(valuation, allocationColors);
   return (
     <>
       <PriceStatusBanner

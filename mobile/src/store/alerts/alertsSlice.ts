@@ -8,6 +8,8 @@ import {
   type AlertTrigger,
   type PriceAlert,
 } from '../../domain/alerts/priceAlert';
+import { mergeAlerts } from '../../domain/backup/mergeBackup';
+import { applyBackup } from '../backup/applyBackupAction';
 import { persistSlice } from '../persistence/persistSlice';
 
 export type DetectionsByArmingKey = Record<string, Pick<AlertTrigger, 'crossing' | 'lastPrice'>>;
@@ -86,6 +88,11 @@ const slice = createSlice({
       );
     },
   },
+  extraReducers: builder =>
+    builder.addCase(
+      applyBackup,
+      (alerts, { payload }) => mergeAlerts(original(alerts) ?? alerts, payload.alerts).items,
+    ),
 });
 
 export const alertsSlice = persistSlice(slice, {

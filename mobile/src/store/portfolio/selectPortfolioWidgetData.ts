@@ -2,6 +2,7 @@ import type { BaseCurrency } from '../../domain/baseCurrency';
 import { buildAllocation } from '../../domain/portfolio/allocation';
 import { FULL_LIST_INTERVAL_MS } from '../../domain/portfolio/refreshIntervals';
 import { getWidgetMaxAgeMs } from '../../domain/prices/staleness';
+import { allocationColors } from '../../theme/allocationColors';
 import type { WidgetData, WidgetPortfolio } from '../../widgets/WidgetData';
 import type { RootState } from '../types';
 import { selectValuation } from './selectors';
@@ -21,7 +22,7 @@ function selectWidgetPortfolio(state: RootState, currency: BaseCurrency | null):
       value: value?.toFixed() ?? null,
       change24hPct: changeRatio === null ? null : (changeRatio - 1) * 100,
     })),
-    allocation: buildAllocation(valuation),
+    allocation: buildAllocation(valuation, allocationColors),
     unpricedCount: valuation.unpricedCount,
     updatedAt: tickers.length > 0 ? Math.min(...tickers.map(ticker => ticker.updatedAt)) : null,
     hasFetchFailed: tickers.some(ticker => state.exchangeStatus[ticker.exchange].failure !== null),

@@ -2,8 +2,10 @@ import type { MarketSourceErrorKind } from '@goldwick/market-data';
 import { getWidgetMaxAgeMs } from '../../domain/prices/staleness';
 import { listQuietIntervals } from '../../domain/quietHours';
 import type { WidgetConfig } from '../../domain/widgetConfig';
+import { isPortfolioStyle } from '../../domain/widgets/widgetStyles';
 import type { WidgetData, WidgetPrice } from '../../widgets/WidgetData';
 import { selectConversionData, selectLocalization, selectPriceState } from '../core/selectors';
+import { selectPortfolioWidgetData } from '../portfolio/selectPortfolioWidgetData';
 import type { RootState } from '../types';
 import { selectWidgetCandleSeries, selectWidgetPairs } from './selectors';
 
@@ -45,5 +47,6 @@ export function selectWidgetData(state: RootState, config: WidgetConfig, now: nu
     conversionData: selectConversionData(state),
     portfolio: null,
     isPrivacyModeOn: state.settings.privacyMode,
+    ...(isPortfolioStyle(config.style) && selectPortfolioWidgetData(state, config.baseCurrency)),
   };
 }

@@ -1,8 +1,10 @@
 import type { WidgetConfig } from '../../domain/widgetConfig';
 import { TOP_VOLUME_QUOTE } from '../../domain/widgets/topVolume';
+import { isPortfolioStyle } from '../../domain/widgets/widgetStyles';
 import type { AppThunk, RootState } from '../../store/types';
 import { selectWidgetPairs } from '../../store/widgets/selectors';
 import { runIsolated } from '../core/runIsolated';
+import { refreshPortfolio } from '../portfolio/refreshPortfolio';
 import type { ConversionAsset, PriceRequest, RefreshOptions } from '../refresh/PriceRequest';
 import { runRefreshCycle } from '../refresh/runRefreshCycle';
 import { refreshTopVolume } from './refreshTopVolume';
@@ -10,6 +12,10 @@ import { refreshWidgetCandles } from './refreshWidgetCandles';
 
 function listConversionAssets(config: WidgetConfig): ConversionAsset[] {
   const { style, exchange, pairs, baseCurrency } = config;
+  if (isPortfolioStyle(style)) {
+    // `portfolioTasks` requests the holdings and the base currency of the settings.
+    return baseCurrency === null ? [] : [{ asset: baseCurrency }];
+  }
   const quotes = style === 'topVolume' ? [TOP_VOLUME_QUOTE] : pairs.map(pair => pair.quote);
   if (baseCurrency === null || quotes.every(quote => quote === baseCurrency)) {
     return [];
@@ -30,6 +36,9 @@ function refreshStyleData(
 ): AppThunk<Promise<void>> | undefined {
   if (style === 'large' && pair) {
     return refreshWidgetCandles(pair, timeframe, options);
+  }
+  if (isPortfolioStyle(style)) {
+    return refreshPortfolio(options);
   }
   return style === 'topVolume' ? refreshTopVolume(exchange, options) : undefined;
 }

@@ -3,7 +3,7 @@ import { selectWidgetConfigs } from '../../store/widgets/selectors';
 import { drawWidgets } from './drawWidgets';
 
 /** The user's choices, other than a widget's config, that change what widgets show. */
-function selectSharedInputs({ settings, session }: RootState): unknown[] {
+function selectSharedInputs({ settings, session, holdings }: RootState): unknown[] {
   return [
     settings.language,
     session.deviceLocale,
@@ -12,6 +12,7 @@ function selectSharedInputs({ settings, session }: RootState): unknown[] {
     settings.refreshMode,
     settings.classicIntervalMin,
     settings.quietHours,
+    holdings,
   ];
 }
 

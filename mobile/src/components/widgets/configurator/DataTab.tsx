@@ -13,6 +13,7 @@ import {
 import NoticeBanner from '../../common/NoticeBanner';
 import SkeletonRows from '../../common/SkeletonRows';
 import { useAppSelector } from '../../hooks/storeHooks';
+import ConfiguratorHoldings from '../../portfolio/ConfiguratorHoldings';
 import { EXCHANGE_OPTIONS } from '../../prices/exchangeOptions';
 import type { SymbolState } from '../preview/useExchangeSymbols';
 import ChipField from './ChipField';
@@ -34,6 +35,7 @@ export default function DataTab({ editor, symbolState, config }: Props): ReactEl
   const isLoadingPairs = !hasRequiredPairs(config) && symbolState.errorKind === null;
   return (
     <>
+      {isPortfolioStyle(style) && <ConfiguratorHoldings currency={draft.baseCurrency} />}
       {!isPortfolioStyle(style) && (
         <ChipField
           label={t('configurator.data.exchange')}
