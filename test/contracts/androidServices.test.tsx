@@ -83,6 +83,23 @@ describe('notifier', () => {
     });
   });
 
+  test.each([
+    ['listings', 'listings.v1'],
+    [undefined, null],
+  ] as const)('opens the settings of channel %s with the id %s', async (channel, expectedId) => {
+    GoldwickSystem.openNotificationSettings.mockResolvedValueOnce(true);
+
+    await services.notifier.openSettings(channel);
+
+    expect(GoldwickSystem.openNotificationSettings).toHaveBeenLastCalledWith(expectedId);
+  });
+
+  test('rejects on a device without a settings page', async () => {
+    GoldwickSystem.openNotificationSettings.mockResolvedValueOnce(false);
+
+    await expect(services.notifier.openSettings()).rejects.toThrow('No activity handles');
+  });
+
   test('delivers the link of a notification pressed in the background', async () => {
     const listener = jest.fn();
     services.links.subscribe(listener);

@@ -30,6 +30,7 @@ const GoldwickSystem = {
   canDrawOverlays: jest.fn(),
   getRestrictions: jest.fn(),
   openSettingsPage: jest.fn(),
+  openNotificationSettings: jest.fn(),
 } satisfies SystemSpec;
 
 const GoldwickWidgets = {

@@ -11,6 +11,7 @@ import { palette } from '../../theme';
 import type { NotificationChannel, NotificationRequest, Notifier } from '../Notifier';
 import type { NotificationData } from './DeepLinkDispatcher';
 import { escapeHtml } from './escapeHtml';
+import NativeSystem from './specs/NativeSystem';
 
 const CHANNELS: NotificationChannel[] = ['alertSound', 'alertVibrate', 'alertBoth', 'listings'];
 
@@ -74,6 +75,11 @@ export const notifier: Notifier = {
   async requestPermission() {
     await notifee.requestPermission();
   },
-  openSettings: channel =>
-    notifee.openNotificationSettings(channel && CHANNEL_SETTINGS[channel].id),
+  // Notifee's own function crashes the app on a device without the page, such as a TV.
+  async openSettings(channel) {
+    const channelId = channel ? CHANNEL_SETTINGS[channel].id : null;
+    if (!(await NativeSystem.openNotificationSettings(channelId))) {
+      throw new Error('No activity handles the notification settings page');
+    }
+  },
 };

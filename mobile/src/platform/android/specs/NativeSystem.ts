@@ -15,8 +15,9 @@ export interface Spec extends TurboModule {
   takeIntentUrl(): string | null;
   canDrawOverlays(): Promise<boolean>;
   getRestrictions(): Promise<Restrictions>;
-  /** Falls back to the app's details page. Resolves to false when the device has neither. */
+  /** Both fall back to the app's details page, and resolve to false when the device has neither. */
   openSettingsPage(page: string): Promise<boolean>;
+  openNotificationSettings(channelId: string | null): Promise<boolean>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('GoldwickSystem');
