@@ -59,10 +59,17 @@ export default function HistoryChart({
     'worklet';
     scheduleOnRN(moveCrosshair, x);
   };
-  const dragHandlers = { onActivate: handleDrag, onUpdate: handleDrag };
   const gesture = useCompetingGestures(
-    usePanGesture({ ...dragHandlers, activeOffsetX: [-PAN_THRESHOLD, PAN_THRESHOLD] }),
-    usePanGesture({ ...dragHandlers, activateAfterLongPress: LONG_PRESS_MS }),
+    usePanGesture({
+      onActivate: handleDrag,
+      onUpdate: handleDrag,
+      activeOffsetX: [-PAN_THRESHOLD, PAN_THRESHOLD],
+    }),
+    usePanGesture({
+      onActivate: handleDrag,
+      onUpdate: handleDrag,
+      activateAfterLongPress: LONG_PRESS_MS,
+    }),
     useTapGesture({
       onActivate: ({ x }) => {
         'worklet';
