@@ -1,5 +1,6 @@
 import { pairRefSchema } from '@goldwick/market-data';
 import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 import { priceAlertSchema, type PriceAlert } from '../alerts/priceAlert';
 import { holdingSchema } from '../portfolio/holding';
@@ -51,7 +52,8 @@ export type BackupData = z.infer<typeof backupDataSchema>;
 
 const backupSchema = backupDataSchema.extend({
   version: z.literal(BACKUP_VERSION),
-  exportedAt: z.iso.datetime({ offset: true }),
+  /** ISO 8601 in the file, and epoch ms once parsed. */
+  exportedAt: z.string().transform(text => parseISO(text).getTime()).pipe(z.number()),
 });
 export type Backup = z.infer<typeof backupSchema>;
 
@@ -76,8 +78,12 @@ export function serializeBackup(data: BackupData, now: number): string {
 }
 
 function classifyInvalidJson(text: string): ParseFailure {
-  if (text.includes(BACKUP_FORMAT) || text.trim() === '') {
+  if (text.trim() === '') {
     return 'truncated';
+  }
+  if (text.includes(BACKUP_FORMAT)) {
+    const hasUnclosedObject = text.split('{').length > text.split('}').length;
+    return hasUnclosedObject ? 'truncated' : 'invalidData';
   }
   // UTF-16 that is decoded as UTF-8 has a NUL between its ASCII characters.
   return text.includes([...BACKUP_FORMAT].join('\0')) ? 'wrongEncoding' : 'foreign';

@@ -97,7 +97,7 @@ export default function BackupScreen({ navigation }: StackScreenProps<'Backup'>)
       </ScreenScrollView>
       {pickedFile?.status === 'valid' && (
         <ImportPreviewSheet
-          exportedAt={Date.parse(pickedFile.backup.exportedAt)}
+          exportedAt={pickedFile.backup.exportedAt}
           preview={pickedFile.preview}
           onConfirm={() => confirmImport(pickedFile.backup)}
           onCancel={closeSheet}
