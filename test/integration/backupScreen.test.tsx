@@ -35,7 +35,7 @@ test.each([
 test('the preview names what a limit leaves out', async () => {
   await chooseFile(buildBackupText({ holdings: buildHoldings(503) }));
 
-  expect(screen.getByText('Left out because the limit is 500: 3')).toBeOnTheScreen();
+  expect(screen.getByText('Left out: 3 (limit 500)')).toBeOnTheScreen();
 });
 
 test('a backup without new data says so', async () => {

@@ -69,6 +69,13 @@ test('holding form', async ({ preview, page }) => {
   await saveScreenshot(page, 'portfolio-first-day-unpriced');
 });
 
+test('holdings in the widget configurator', async ({ launcher, page }) => {
+  await launcher.openPage({ seed: 'sample' });
+  await launcher.addWidget('portfolioPro');
+  await launcher.app.getByRole('tab', { name: 'Data' }).click();
+  await saveScreenshot(page, 'portfolio-configurator');
+});
+
 test('portfolio on TV', async ({ preview, page }) => {
   await page.setViewportSize({ width: 960, height: 540 });
   await preview.openPage({ seed: 'sample', link: 'portfolio', tv: '1' });

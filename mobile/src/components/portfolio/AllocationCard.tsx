@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { buildDonutPaths } from '../../domain/buildDonutPaths';
-import type { AllocationSlice } from '../../domain/portfolio/allocation';
+import { buildAllocation } from '../../domain/portfolio/allocation';
+import type { PortfolioValuation } from '../../domain/portfolio/valuePortfolio';
 import { radii, space } from '../../theme';
+import { allocationColors } from '../../theme/allocationColors';
 import Card from '../common/Card';
 import ThemedText from '../common/ThemedText';
 import { useLocalization } from '../hooks/storeHooks';
@@ -11,10 +13,14 @@ import { useLocalization } from '../hooks/storeHooks';
 const RADIUS = 48;
 const GEOMETRY = { centerX: RADIUS, centerY: RADIUS, outerRadius: RADIUS, innerRadius: 32, gap: 2 };
 
-type Props = { slices: AllocationSlice[] };
+type Props = { valuation: PortfolioValuation };
 
-export default function AllocationCard({ slices }: Props): ReactElement {
+export default function AllocationCard({ valuation }: Props): ReactElement | null {
   const { t, formatter } = useLocalization();
+  const slices = buildAllocation(valuation, allocationColors);
+  if (slices.length === 0) {
+    return null;
+  }
   const paths = buildDonutPaths(
     slices.map(slice => slice.fraction),
     GEOMETRY,

@@ -67,7 +67,8 @@ export default function HistoryPlot({ points, layout, crosshairIndex }: Props): 
           <Line
             x1={getX(crosshairIndex)}
             x2={getX(crosshairIndex)}
-            y2={height}
+            y1={textStyles.axisLabel.lineHeight}
+            y2={height - textStyles.axisLabel.lineHeight}
             stroke={palette.textSecondary}
             strokeDasharray={DASH_PATTERN}
           />

@@ -2,7 +2,6 @@ import { isFiatCurrency } from '@goldwick/market-data';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { buildAllocation } from '../../domain/portfolio/allocation';
 import {
   listHoldingCurrencies,
   listHoldingPairs,
@@ -15,11 +14,9 @@ import {
   selectHasUsdRate,
   selectHoldings,
 } from '../../store/portfolio/selectors';
-import { allocationColors } from '../../theme/allocationColors';
 import NoticeBanner from '../common/NoticeBanner';
 import { useAppSelector, useLocalization } from '../hooks/storeHooks';
 import PriceStatusBanner from '../prices/PriceStatusBanner';
-import AllocationCard from './AllocationCard';
 import BalanceCard from './BalanceCard';
 
 const DEPEG_PRICE_DECIMALS = 3;
@@ -44,7 +41,7 @@ function DepegBanner({ coin }: { coin: string }): ReactElement | null {
   return <NoticeBanner icon={TriangleAlert} message={t('portfolio.depegged', { coin, price })} />;
 }
 
-/** Everything above the list of holdings: notices, the total with its history, and the allocation. */
+/** The total with its history, below the notices that qualify it. */
 export default function PortfolioOverview({
   valuation,
   onRetry,
@@ -59,7 +56,6 @@ export default function PortfolioOverview({
   const hasBaseRate = useAppSelector(state => selectHasUsdRate(state, valuation.currency));
   const [firstUnpricedHolding] = unpricedHoldings;
   const currencies = new Set([valuation.currency, ...listHoldingCurrencies(holdings)]);
-  const slices = buildAllocation(valuation, allocationColors);
   return (
     <>
       <PriceStatusBanner
@@ -87,7 +83,6 @@ export default function PortfolioOverview({
         />
       )}
       <BalanceCard valuation={valuation} isLoading={isLoading} />
-      {slices.length > 0 && <AllocationCard slices={slices} />}
     </>
   );
 }

@@ -53,7 +53,10 @@ export type BackupData = z.infer<typeof backupDataSchema>;
 const backupSchema = backupDataSchema.extend({
   version: z.literal(BACKUP_VERSION),
   /** ISO 8601 in the file, and epoch ms once parsed. */
-  exportedAt: z.string().transform(text => parseISO(text).getTime()).pipe(z.number()),
+  exportedAt: z
+    .string()
+    .transform(text => parseISO(text).getTime())
+    .pipe(z.number()),
 });
 export type Backup = z.infer<typeof backupSchema>;
 

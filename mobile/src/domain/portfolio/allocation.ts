@@ -3,7 +3,7 @@ import type { PortfolioValuation } from './valuePortfolio';
 const MIN_SLICE_FRACTION = 0.02;
 
 /** `coin` is null for the slice that groups the small holdings. */
-export type AllocationSlice = { coin: string | null; fraction: number; color: string };
+type AllocationSlice = { coin: string | null; fraction: number; color: string };
 
 /** Returns a slice for each of the largest holdings in order, then one for all the others. */
 export function buildAllocation(

@@ -4,7 +4,7 @@ import type { Asset, Holding, UnitPrice } from './holding';
 const AVERAGE_PRICE_DIGIT_COUNT = 12;
 
 /** Only `averaged` gives the merged holding a buy price. */
-export type MergeOutcome = 'averaged' | 'noPrices' | 'missingPrice' | 'differentCurrencies';
+type MergeOutcome = 'averaged' | 'noPrices' | 'missingPrice' | 'differentCurrencies';
 
 function getExchange(asset: Asset): string | null {
   return asset.kind === 'market' ? asset.pair.exchange : null;

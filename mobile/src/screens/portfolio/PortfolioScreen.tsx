@@ -16,6 +16,7 @@ import { useAppDispatch, useAppSelector } from '../../components/hooks/storeHook
 import { usePolling } from '../../components/hooks/usePolling';
 import { SCREEN_POLLING_INTERVAL_MS } from '../../components/hooks/usePricePolling';
 import { usePullToRefresh } from '../../components/hooks/usePullToRefresh';
+import AllocationCard from '../../components/portfolio/AllocationCard';
 import HoldingRow from '../../components/portfolio/HoldingRow';
 import PortfolioOverview from '../../components/portfolio/PortfolioOverview';
 import type { TabScreenProps } from '../../config/routes';
@@ -92,6 +93,7 @@ export default function PortfolioScreen({ navigation }: TabScreenProps<'Portfoli
             ListHeaderComponent={
               <View style={styles.listHeader}>
                 {!hasTwoColumns && overview}
+                <AllocationCard valuation={valuation} />
                 <SectionHeading title={t('portfolio.holdings')} />
               </View>
             }

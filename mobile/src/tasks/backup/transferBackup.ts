@@ -19,7 +19,7 @@ import { armImportedAlerts } from '../alerts/armAlerts';
 
 const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 
-export type ImportFailure = ParseFailure | 'tooLarge' | 'unreadable';
+type ImportFailure = ParseFailure | 'tooLarge' | 'unreadable';
 
 export type PickedBackup =
   { status: 'valid'; backup: Backup; preview: ImportPreview } | { status: ImportFailure };
