@@ -1,4 +1,4 @@
-import { AppRegistry, AppState } from 'react-native';
+import { AppRegistry, AppState, Platform } from 'react-native';
 import type { AppServices } from '../../mobile/src/platform/AppServices';
 import type { NotificationRequest } from '../../mobile/src/platform/Notifier';
 import { installNativeModules, nativeModules } from './nativeModules';
@@ -111,6 +111,21 @@ describe('notifier', () => {
     await getTask?.()(pressEvent);
 
     expect(listener.mock.calls).toEqual([['goldwick://alerts']]);
+  });
+});
+
+describe('backgroundRestrictions', () => {
+  test.each([
+    [true, false],
+    [false, true],
+  ])('reports isBatteryOptimized as %s when isTV is %s', async (expected, isTv) => {
+    const isTvGetter = jest.spyOn(Platform, 'isTV', 'get').mockReturnValue(isTv);
+    GoldwickSystem.getRestrictions.mockResolvedValueOnce({ isBatteryOptimized: true });
+
+    const { isBatteryOptimized } = await services.backgroundRestrictions.getStatus();
+    isTvGetter.mockRestore();
+
+    expect(isBatteryOptimized).toBe(expected);
   });
 });
 

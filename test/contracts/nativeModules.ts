@@ -54,6 +54,7 @@ export const nativeModules = {
     displayNotification: jest.fn(async (_notification: unknown) => {}),
     getChannels: jest.fn(),
     getNotificationSettings: jest.fn(),
+    getPowerManagerInfo: async () => ({ activity: null }),
   },
   RNAsyncStorage: {
     getValues: async (database: string, keys: string[]) =>
