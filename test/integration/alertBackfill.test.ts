@@ -129,6 +129,29 @@ describe('the arming candle', () => {
     expect(scenario.alert.state).toBe('active');
   });
 
+  test('does not fire on an earlier high that the exchange published late', async () => {
+    const scenario = await startAlertScenario({
+      '09:00': 70_500,
+      '11:59': 69_900,
+      '12:00:10': 70_100,
+      '12:00:20': 69_900,
+    });
+    await scenario.armAt('11:58', { id: 'alert-2', target: '70400' });
+    await scenario.pollAt('11:59:35');
+    await scenario.armAt('12:00:30');
+    const fetchCandles = scenario.market.fetchCandles.bind(scenario.market);
+    jest
+      .spyOn(scenario.market, 'fetchCandles')
+      .mockImplementationOnce(async (...parameters) =>
+        (await fetchCandles(...parameters)).slice(0, -1),
+      );
+    await scenario.pollAt('12:00:35');
+
+    await scenario.runCycleAt('12:15');
+
+    expect(scenario.notifications).toEqual([]);
+  });
+
   test('is examined in one-minute candles after a long gap', async () => {
     const scenario = await startAlertScenario({
       '12:02': 70_300,

@@ -1,9 +1,5 @@
-import { MarketSourceError, MINUTE_MS } from '@goldwick/market-data';
-import { upsertAlert } from '../../mobile/src/store/alerts/alertsSlice';
+import { MarketSourceError } from '@goldwick/market-data';
 import { parseTime, startAlertScenario } from '../AlertScenario';
-import { buildPriceAlert } from '../fixtures/alerts';
-import { buildPairRef } from '../fixtures/pairs';
-import { startTestApp } from '../TestApp';
 
 jest.useFakeTimers();
 
@@ -121,22 +117,6 @@ describe('candle requests', () => {
     await scenario.runCycleAt('01-09 07:00');
 
     expect(scenario.market.candleRequests).toMatchObject([{ timeframe: '15m', limit: 33 }]);
-  });
-
-  test('run two at a time on one exchange', async () => {
-    const app = await startTestApp();
-    for (const base of ['BTC', 'ETH', 'SOL', 'XRP', 'DOGE']) {
-      app.markets.binance.setTicker({ base, high24h: 70_500 });
-      await app.saveChange(
-        upsertAlert(buildPriceAlert({ id: base, pair: buildPairRef({ base }) })),
-      );
-    }
-    app.markets.binance.fetchCandles.mockReturnValue(new Promise(() => {}));
-
-    void app.runCycle();
-    await jest.advanceTimersByTimeAsync(MINUTE_MS);
-
-    expect(app.markets.binance.fetchCandles).toHaveBeenCalledTimes(2);
   });
 });
 

@@ -128,6 +128,22 @@ test('fires in the next cycle when the trigger could not be stored', async () =>
   expect(app.device.notifier.history).toHaveLength(1);
 });
 
+test('does not repeat a dismissed notification whose pending flag could not be cleared', async () => {
+  const app = await startWithAlert();
+  const { notifier, storage } = app.device;
+  const postNotification = notifier.postNotification.bind(notifier);
+  jest.spyOn(notifier, 'postNotification').mockImplementationOnce(request => {
+    storage.isWriteFailing = true;
+    return postNotification(request);
+  });
+  await app.runCycle();
+  notifier.displayed = [];
+
+  await app.runCycle();
+
+  expect(notifier.history).toHaveLength(1);
+});
+
 test('leaves the alert triggered when permission blocks its notification', async () => {
   const app = await startWithAlert();
   app.device.notifier.permission = 'denied';

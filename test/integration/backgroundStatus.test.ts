@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@goldwick/market-data';
+import { HOUR_MS, MarketSourceError } from '@goldwick/market-data';
 import { selectBackgroundStatus } from '../../mobile/src/store/background/selectBackgroundStatus';
 import {
   addActiveAlert,
@@ -48,6 +48,18 @@ test('names only the exchange that failed', async () => {
   await app.runCycle();
 
   expect(getStatus(app)).toEqual({ kind: 'failing', exchangeNames: 'Kraken' });
+});
+
+test('a cycle that a rate limit kept from sending a request is reported as failing', async () => {
+  const app = await startCheckedApp();
+  app.markets.binance.setTicker({ high24h: 70_500 });
+  app.markets.binance.fetchCandles.mockRejectedValue(
+    new MarketSourceError('rateLimited', 'HTTP 418', Date.now() + 3 * HOUR_MS),
+  );
+
+  await runDeviceFor(app, HOUR_MS);
+
+  expect(getStatus(app)).toEqual({ kind: 'failing', exchangeNames: 'Binance' });
 });
 
 test('opening the app after three hours without a cycle reports the gap', async () => {

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
+import { getExchangeProblem } from '../../domain/background/getExchangeProblem';
 import { describeExchangeError } from '../../i18n/describeExchangeError';
 import ListRow from '../common/ListRow';
 import { useAppSelector, useLocalization } from '../hooks/storeHooks';
@@ -11,10 +12,12 @@ type Props = { exchange: ExchangeId; now: number };
 
 export default function ExchangeHealthRow({ exchange, now }: Props): ReactElement {
   const { t, formatter } = useLocalization();
-  const { failure, lastSuccessAt } = useAppSelector(state => state.exchangeStatus[exchange]);
+  const status = useAppSelector(state => state.exchangeStatus[exchange]);
+  const { lastSuccessAt } = status;
+  const problem = getExchangeProblem(status, now);
   const title = EXCHANGE_NAMES[exchange];
-  if (failure) {
-    const cause = describeExchangeError(t, exchange, failure.kind);
+  if (problem) {
+    const cause = describeExchangeError(t, exchange, problem);
     return <ListRow icon={CloudOff} iconColor="statusWarning" title={title} subtitle={cause} />;
   }
   if (lastSuccessAt === null) {

@@ -16,9 +16,10 @@ function getExtreme({ condition }: AlertTarget, candle: Candle): number {
  * finer candles are requested only inside a candle that reaches a target. Alerts share responses.
  */
 export class CandleSearch {
+  /** No further request is sent after a failed one. */
+  hasRequestFailed = false;
   private readonly gapWindow: CandleWindow;
   private readonly candlesByWindow = new Map<string, Candle[]>();
-  private hasRequestFailed = false;
 
   constructor(
     private readonly fetchCandles: CandleFetcher,
@@ -58,11 +59,14 @@ export class CandleSearch {
     if (!newestCandle || this.hasRequestFailed) {
       return progress;
     }
-    const isReachedBeforeArming = isTargetReached(alert, getExtreme(alert, newestCandle));
+    // An exchange can publish the open candle late, and an older candle says nothing about it.
+    const isUnreachedAtArming =
+      getCandleCloseTime(newestCandle.openTime, this.gapWindow.timeframe) > alert.armedAt &&
+      !isTargetReached(alert, getExtreme(alert, newestCandle));
     return mergeProgress(progress, {
       // Only a candle with a successor is known to be closed and completely published.
       lastEvaluatedAt: newestCandle.openTime,
-      minCandleOpenTime: isReachedBeforeArming ? progress.minCandleOpenTime : newestCandle.openTime,
+      minCandleOpenTime: isUnreachedAtArming ? newestCandle.openTime : progress.minCandleOpenTime,
     });
   }
 

@@ -28,6 +28,10 @@ export const selectPendingAlerts = createSelector([selectAlerts], alerts =>
   ),
 );
 
+export function selectLastCandleSearchAt(state: RootState, pairId: string): number | null {
+  return state.alertProgress[pairId]?.lastCandleSearchAt ?? null;
+}
+
 const selectActiveAlertsByPairId = createSelector([selectActiveAlerts], alerts => {
   const alertsByPairId: Record<string, PriceAlert[]> = {};
   for (const alert of alerts) {

@@ -1,4 +1,5 @@
 import { DAY_MS, EXCHANGE_NAMES, hasElapsed } from '@goldwick/market-data';
+import { getExchangeProblem } from '../../domain/background/getExchangeProblem';
 import type { TimeInterval } from '../../domain/refreshSchedule';
 import { selectPausedUntil } from '../core/selectors';
 import type { RootState } from '../types';
@@ -27,7 +28,7 @@ export function selectBackgroundStatus(state: RootState, now: number): Backgroun
     return { kind: 'paused', pausedUntil };
   }
   const exchangeNames = failedExchanges
-    .filter(exchange => state.exchangeStatus[exchange].failure !== null)
+    .filter(exchange => getExchangeProblem(state.exchangeStatus[exchange], now) !== null)
     .map(exchange => EXCHANGE_NAMES[exchange]);
   if (exchangeNames.length > 0) {
     return { kind: 'failing', exchangeNames: exchangeNames.join(', ') };

@@ -10,6 +10,7 @@ import { formatPairName } from '../../domain/pairs/formatPairName';
 import { describeCrossing } from '../../i18n/describeCrossing';
 import type { NotificationChannel, NotificationRequest } from '../../platform/Notifier';
 import { clearPendingNotifications } from '../../store/alerts/alertsSlice';
+import { recordPostedAlert } from '../../store/alerts/postedAlertsSlice';
 import { selectPendingAlerts } from '../../store/alerts/selectors';
 import { selectLocalization, selectPriceState } from '../../store/core/selectors';
 import { saveChange } from '../../store/persistence/saveChange';
@@ -56,20 +57,20 @@ function buildNotification(
 export function postPendingNotifications(pairId?: string): AppThunk<Promise<void>> {
   return (dispatch, getState, { taskCoordinator, logger }) =>
     taskCoordinator.runExclusive('alertNotifications', async () => {
-      const alerts = selectPendingAlerts(getState()).filter(
-        alert => pairId === undefined || getPairId(alert.pair) === pairId,
-      );
-      const postedKeys: string[] = [];
+      const alerts = selectPendingAlerts(getState())
+        .filter(alert => pairId === undefined || getPairId(alert.pair) === pairId)
+        .filter(alert => !getState().postedArmingKeys.includes(getArmingKey(alert)));
       for (const alert of alerts) {
         try {
           await dispatch(postNotification(buildNotification(getState(), alert)));
-          postedKeys.push(getArmingKey(alert));
+          dispatch(recordPostedAlert(getArmingKey(alert)));
         } catch (error) {
           logger.logError(`Posting the notification of alert ${alert.id} failed`, error);
         }
       }
-      if (postedKeys.length > 0) {
-        await dispatch(saveChange(clearPendingNotifications(postedKeys)));
+      const { postedArmingKeys } = getState();
+      if (postedArmingKeys.length > 0) {
+        await dispatch(saveChange(clearPendingNotifications(postedArmingKeys)));
       }
     });
 }

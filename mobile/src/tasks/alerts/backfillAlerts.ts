@@ -3,14 +3,16 @@ import {
   hasElapsed,
   MarketSourceError,
   MINUTE_MS,
+  SECOND_MS,
   type Candle,
   type Pair,
 } from '@goldwick/market-data';
 import { CandleSearch } from '../../domain/alerts/CandleSearch';
 import { countCandles, type CandleWindow } from '../../domain/alerts/candleWindow';
 import { getArmingKey } from '../../domain/alerts/priceAlert';
+import { isRateLimited } from '../../domain/prices/exchangeStatus';
 import { recordCandleSearch } from '../../store/alerts/alertProgressSlice';
-import type { PairAlerts } from '../../store/alerts/selectors';
+import { selectLastCandleSearchAt, type PairAlerts } from '../../store/alerts/selectors';
 import type { AppThunk } from '../../store/types';
 import { runIsolated } from '../core/runIsolated';
 import { callExchange } from '../refresh/callExchange';
@@ -18,6 +20,9 @@ import { saveEvaluation, type Evaluation } from './saveEvaluation';
 
 /** Per exchange. At a latency of 200 ms this stays within Coinbase's 10 requests a second. */
 const MAX_CONCURRENT_SEARCH_COUNT = 2;
+
+/** Leaves time for the ticker request and the last search within Android's 60 s task timeout. */
+const QUEUE_TIMEOUT_MS = 30 * SECOND_MS;
 
 function fetchCandleWindow(
   { exchange, symbol, exchangeTime }: Pair,
@@ -43,8 +48,8 @@ function fetchCandleWindow(
 }
 
 function searchCandles({ ticker, trackedAlerts }: PairAlerts): AppThunk<Promise<void>> {
-  return async dispatch => {
-    dispatch(recordCandleSearch({ pairId: ticker.id, startedAt: Date.now() }));
+  return async (dispatch, getState) => {
+    const startedAt = Date.now();
     const search = new CandleSearch(
       candleWindow => dispatch(fetchCandleWindow(ticker, candleWindow)),
       Math.min(...trackedAlerts.map(({ progress }) => progress.lastEvaluatedAt)),
@@ -63,6 +68,12 @@ function searchCandles({ ticker, trackedAlerts }: PairAlerts): AppThunk<Promise<
         });
       }
     }
+    // A search that a rate limit refused keeps its position at the front of the queue.
+    const status = getState().exchangeStatus[ticker.exchange];
+    const isRefused = search.hasRequestFailed && isRateLimited(status, Date.now());
+    if (!isRefused) {
+      dispatch(recordCandleSearch({ pairId: ticker.id, startedAt }));
+    }
     await dispatch(saveEvaluation(evaluation));
   };
 }
@@ -76,16 +87,18 @@ export function backfillAlerts(pairAlerts: PairAlerts, pairIndex: number): AppTh
   const queueKey = `alertCandles:${exchange}:${pairIndex % MAX_CONCURRENT_SEARCH_COUNT}`;
   return (dispatch, getState, { taskCoordinator }) =>
     taskCoordinator.runShared(`alertBackfill:${pairId}`, async () => {
-      const { alertProgress, exchangeStatus } = getState();
-      const lastSearchAt = alertProgress[pairId]?.lastCandleSearchAt ?? null;
+      const queuedAt = Date.now();
       const isDue =
         pairAlerts.trackedAlerts.length > 0 &&
-        exchangeStatus[exchange].failure === null &&
-        hasElapsed(lastSearchAt, MINUTE_MS, Date.now());
-      if (isDue) {
-        await taskCoordinator.runExclusive(queueKey, () =>
-          dispatch(runIsolated([searchCandles(pairAlerts)])),
-        );
+        getState().exchangeStatus[exchange].failure === null &&
+        hasElapsed(selectLastCandleSearchAt(getState(), pairId), MINUTE_MS, queuedAt);
+      if (!isDue) {
+        return;
       }
+      await taskCoordinator.runExclusive(queueKey, async () => {
+        if (!hasElapsed(queuedAt, QUEUE_TIMEOUT_MS, Date.now())) {
+          await dispatch(runIsolated([searchCandles(pairAlerts)]));
+        }
+      });
     });
 }

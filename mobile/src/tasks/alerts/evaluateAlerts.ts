@@ -5,12 +5,13 @@ import { evaluateTicker } from '../../domain/alerts/evaluateTicker';
 import { getArmingKey, hasExactTime } from '../../domain/alerts/priceAlert';
 import { confirmArmingTimes } from '../../store/alerts/alertsSlice';
 import {
+  selectLastCandleSearchAt,
   selectPairAlerts,
   selectPendingAlerts,
   type PairAlerts,
 } from '../../store/alerts/selectors';
 import { saveChange } from '../../store/persistence/saveChange';
-import type { AppThunk } from '../../store/types';
+import type { AppThunk, RootState } from '../../store/types';
 import { runIsolated } from '../core/runIsolated';
 import { postPendingNotifications } from './alertNotifications';
 import { backfillAlerts } from './backfillAlerts';
@@ -72,6 +73,13 @@ function evaluateTickers(pairs: PairAlerts[]): { evaluation: Evaluation; backfil
   return { evaluation, backfills };
 }
 
+/** A rate limit or the queue timeout can end the searches early, so the longest-waiting go first. */
+function sortByLastSearch(state: RootState, backfills: PairAlerts[]): PairAlerts[] {
+  const getSearchTime = ({ ticker }: PairAlerts): number =>
+    selectLastCandleSearchAt(state, ticker.id) ?? 0;
+  return [...backfills].sort((first, second) => getSearchTime(first) - getSearchTime(second));
+}
+
 function backfillAndNotify(pairAlerts: PairAlerts, pairIndex: number): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const pairId = pairAlerts.ticker.id;
@@ -94,6 +102,6 @@ export function evaluateAlerts(pairs: PairRef[]): AppThunk<Promise<void>> {
     await dispatch(resolveArmingEstimates(pairs));
     const { evaluation, backfills } = evaluateTickers(selectPairAlerts(getState(), pairs));
     await dispatch(saveEvaluation(evaluation));
-    await dispatch(runIsolated(backfills.map(backfillAndNotify)));
+    await dispatch(runIsolated(sortByLastSearch(getState(), backfills).map(backfillAndNotify)));
   };
 }

@@ -1,4 +1,5 @@
 import { hasElapsed, MINUTE_MS } from '@goldwick/market-data';
+import { getExchangeProblem } from '../../domain/background/getExchangeProblem';
 import { hasMissedUpdates } from '../../domain/background/missedUpdates';
 import { updateBackgroundRuns } from '../../store/background/backgroundRunsSlice';
 import type { AppThunk } from '../../store/types';
@@ -49,7 +50,9 @@ export function recordCycleResult(features: FeatureTasks[], context: CycleContex
       .map(feature => feature.selectPriceRequest?.(state, context) ?? {})
       .flatMap(({ pairs = [], priceOnlyPairs = [] }) => [...pairs, ...priceOnlyPairs]);
     const exchanges = [...new Set(requestedPairs.map(pair => pair.exchange))];
-    const failedExchanges = exchanges.filter(exchange => state.exchangeStatus[exchange].failure);
+    const failedExchanges = exchanges.filter(
+      exchange => getExchangeProblem(state.exchangeStatus[exchange], context.startedAt) !== null,
+    );
     const hasFailed = exchanges.length > 0 && failedExchanges.length === exchanges.length;
     const lastCheckAt = hasFailed ? state.backgroundRuns.lastCheckAt : Date.now();
     dispatch(updateBackgroundRuns({ failedExchanges, lastCheckAt }));
