@@ -8,7 +8,8 @@ test('acceptance 8: 1 ETH in EUR is the ETH/USDT price times the USD to EUR rate
   simulator,
 }) => {
   simulator.setPrice('ETH', 3000);
-  const { rates } = await (await fetch(`${backend.url}/fx?base=USD`)).json();
+  simulator.setPrice('EUR', 1 / 0.9);
+  await backend.refreshMarketData();
   await preview.openPage();
   await page.getByRole('button', { name: 'Calculator' }).click();
 
@@ -16,11 +17,7 @@ test('acceptance 8: 1 ETH in EUR is the ETH/USDT price times the USD to EUR rate
   await chooseAsset(page, 'to', 'EUR');
   await page.getByRole('textbox', { name: 'Amount' }).fill('1');
 
-  const expectedResult = (3000 * rates.EUR).toLocaleString('en-US', {
-    minimumFractionDigits: 2,
-    maximumFractionDigits: 2,
-  });
-  await expect(page.getByLabel(`${expectedResult} EUR`, { exact: true })).toBeVisible();
+  await expect(page.getByLabel('2,700.00 EUR', { exact: true })).toBeVisible();
   await expect(page.getByText(/^As of .*\d\d:\d\d$/)).toBeVisible();
 });
 

@@ -60,6 +60,14 @@ describe('the amount', () => {
     expect(screen.getByLabelText('– EUR')).toBeOnTheScreen();
   });
 
+  test('counts as zero once cleared', async () => {
+    await renderCalculator();
+
+    await pressControl('Clear');
+
+    expect(screen.getByLabelText('0.00 EUR')).toBeOnTheScreen();
+  });
+
   test('is set by a shortcut', async () => {
     await renderCalculator();
 

@@ -18,6 +18,8 @@ test('calculator', async ({ preview, page }) => {
   await saveScreenshot(page, 'calculator-picker-fiat');
   await page.getByRole('button', { name: 'Close' }).click();
 
+  await page.setViewportSize({ width: 640, height: 360 });
+  await saveScreenshot(page, 'calculator-landscape');
   await page.setViewportSize({ width: 320, height: 844 });
   await chooseAsset(page, 'to', 'VND');
   await amountField.fill('999,999,999,999.99999999');

@@ -1,9 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { isAmbiguousAmount } from '../../domain/calculator/amount';
 import { fontWeights, palette, sizes, space, tints } from '../../theme';
 import Card from '../common/Card';
+import CircleButton from '../common/CircleButton';
 import ThemedText from '../common/ThemedText';
 import { useFormatter } from '../hooks/storeHooks';
 import AssetSelectorRow from './AssetSelectorRow';
@@ -27,11 +29,18 @@ export default function AmountCard({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { fontSize, onLayout } = useFittedFontSize(text);
+  const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const hint =
     amount && isAmbiguousAmount(text, formatter.locale)
       ? t('calculator.parsedAmount', { amount: `${formatter.formatInput(amount)} ${asset}` })
       : (findAssetName(t, asset) ?? asset);
+
+  // `selectTextOnFocus` is no substitute: Android selects again on the next layout, while typing.
+  function clearAmount(): void {
+    onChangeText('');
+    inputRef.current?.focus();
+  }
 
   return (
     <Card style={[styles.card, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
@@ -41,24 +50,35 @@ export default function AmountCard({
         buttonLabel={t('calculator.fromAsset', { asset })}
         onPress={onPressAsset}
       />
-      <TextInput
-        aria-label={t('calculator.amount')}
-        value={text}
-        placeholder="0"
-        inputMode="decimal"
-        enterKeyHint="done"
-        autoComplete="off"
-        selectTextOnFocus
-        disableFullscreenUI
-        cursorColor={palette.accent}
-        placeholderTextColor={palette.textTertiary}
-        selectionColor={tints.accentBorder}
-        onChangeText={onChangeText}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        onLayout={onLayout}
-        style={[styles.input, { fontSize }]}
-      />
+      <View style={styles.inputRow}>
+        <TextInput
+          ref={inputRef}
+          aria-label={t('calculator.amount')}
+          value={text}
+          placeholder="0"
+          inputMode="decimal"
+          enterKeyHint="done"
+          autoComplete="off"
+          disableFullscreenUI
+          cursorColor={palette.accent}
+          placeholderTextColor={palette.textTertiary}
+          selectionColor={tints.accentBorder}
+          onChangeText={onChangeText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          onLayout={onLayout}
+          style={[styles.input, { fontSize }]}
+        />
+        {text !== '' && (
+          <CircleButton
+            icon={CircleX}
+            label={t('common.action.clear')}
+            color="textTertiary"
+            isBorderless
+            onPress={clearAmount}
+          />
+        )}
+      </View>
       <ThemedText
         role={error ? 'alert' : undefined}
         aria-live="polite"
@@ -76,11 +96,14 @@ const styles = StyleSheet.create({
   card: { padding: space.x4, paddingBottom: space.x6, paddingTop: space.x3 },
   focused: { borderColor: palette.accent },
   invalid: { borderColor: palette.negative },
+  inputRow: { flexDirection: 'row' },
   input: {
     color: palette.textPrimary,
+    flex: 1,
     fontVariant: ['tabular-nums'],
     fontWeight: fontWeights.bold,
     minHeight: sizes.control,
+    minWidth: 0,
     outlineStyle: 'solid',
     outlineWidth: 0,
     padding: 0,

@@ -1,10 +1,11 @@
-import { isFiatCurrency, type FiatCurrency } from '@goldwick/market-data';
+import { FIAT_CURRENCIES, isFiatCurrency, type FiatCurrency } from '@goldwick/market-data';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, sizes } from '../../theme';
-import { getLetterBadge } from '../../theme/letterBadge';
+import { palette, radii, seriesColors, sizes } from '../../theme';
 import ThemedText from '../common/ThemedText';
 import CoinLogo from '../prices/CoinLogo';
+
+const BADGE_COLORS = [palette.positive, ...seriesColors];
 
 // prettier-ignore
 const FIAT_SIGNS: Record<FiatCurrency, string> = {
@@ -21,11 +22,9 @@ export default function AssetLogo({ asset }: Props): ReactElement {
     return <CoinLogo coin={asset} />;
   }
   const sign = FIAT_SIGNS[asset];
+  const backgroundColor = BADGE_COLORS[FIAT_CURRENCIES.indexOf(asset) % BADGE_COLORS.length];
   return (
-    <View
-      aria-hidden
-      style={[styles.badge, { backgroundColor: getLetterBadge(asset + sign).color }]}
-    >
+    <View aria-hidden style={[styles.badge, { backgroundColor }]}>
       <ThemedText
         variant={sign.length > 1 ? 'labelMedium' : 'titleMedium'}
         weight="bold"

@@ -68,6 +68,7 @@ export default function AssetPickerList({
       keyExtractor={asset => asset}
       initialNumToRender={14}
       windowSize={7}
+      removeClippedSubviews={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}

@@ -1,8 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 
-const TWO_COLUMN_MIN_WIDTH = 780;
+const MIN_COLUMN_WIDTH = 320;
 
-/** True when two phone-sized columns fit: on TV, and on tablets and large phones in landscape. */
+/** True in a landscape window that fits two phone-sized columns, which includes TV. */
 export function useHasTwoColumns(): boolean {
-  return useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH;
+  const { width, height } = useWindowDimensions();
+  return width > height && width >= 2 * MIN_COLUMN_WIDTH;
 }
