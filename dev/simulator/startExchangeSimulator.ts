@@ -14,7 +14,8 @@ const MAX_LOG_LENGTH = 200_000;
 const NOT_FOUND = { status: 404, body: 'Not Found' };
 const COMMON_HEADERS = {
   'access-control-allow-origin': '*',
-  'access-control-allow-headers': 'content-type',
+  'access-control-allow-headers': 'cache-control, content-type',
+  'access-control-max-age': '7200',
   'access-control-expose-headers': 'date, retry-after, gw-ratelimit-reset',
   'cache-control': 'no-store',
 };

@@ -5,9 +5,6 @@ import {
   computeChangePct,
   countTickDecimals,
   nameSchema,
-  numericFieldSchema,
-  parseDecimal,
-  parsePrice,
   parseRows,
   rowsSchema,
   tickSizeSchema,
@@ -37,24 +34,16 @@ const symbolRowSchema = z.object({
   status: z.string(),
   filters: rowsSchema,
 });
-const tickerRowSchema = z.object({
-  lastPrice: numericFieldSchema,
-  openPrice: numericFieldSchema,
-  highPrice: numericFieldSchema,
-  lowPrice: numericFieldSchema,
-  quoteVolume: numericFieldSchema,
-});
 const candleRowSchema = buildCandleRowSchema(OHLCV_COLUMNS);
 
-const TICKER_FORMAT: TickerFormat<z.infer<typeof tickerRowSchema>> = {
+const TICKER_FORMAT: TickerFormat = {
   idField: 'symbol',
-  rowSchema: tickerRowSchema,
   convertRow: row => ({
-    lastPrice: parsePrice(row.lastPrice),
+    lastPrice: row.lastPrice,
     change24hPct: computeChangePct(row.openPrice, row.lastPrice),
-    high24h: parsePrice(row.highPrice),
-    low24h: parsePrice(row.lowPrice),
-    quoteVolume24h: parseDecimal(row.quoteVolume),
+    high24h: row.highPrice,
+    low24h: row.lowPrice,
+    quoteVolume24h: row.quoteVolume,
   }),
 };
 

@@ -12,9 +12,7 @@ import {
   countTickDecimals,
   nameSchema,
   numericFieldSchema,
-  parseDecimal,
   parseFractionAsPct,
-  parsePrice,
   parseRows,
   rowsSchema,
   tickSizeSchema,
@@ -44,24 +42,16 @@ const symbolRowSchema = z.object({
   status: z.string(),
   priceFilter: z.object({ tickSize: tickSizeSchema }),
 });
-const tickerRowSchema = z.object({
-  lastPrice: numericFieldSchema,
-  price24hPcnt: numericFieldSchema,
-  highPrice24h: numericFieldSchema,
-  lowPrice24h: numericFieldSchema,
-  turnover24h: numericFieldSchema,
-});
 const candleRowSchema = buildCandleRowSchema(OHLCV_COLUMNS);
 
-const TICKER_FORMAT: TickerFormat<z.infer<typeof tickerRowSchema>> = {
+const TICKER_FORMAT: TickerFormat = {
   idField: 'symbol',
-  rowSchema: tickerRowSchema,
   convertRow: row => ({
-    lastPrice: parsePrice(row.lastPrice),
+    lastPrice: row.lastPrice,
     change24hPct: parseFractionAsPct(row.price24hPcnt),
-    high24h: parsePrice(row.highPrice24h),
-    low24h: parsePrice(row.lowPrice24h),
-    quoteVolume24h: parseDecimal(row.turnover24h),
+    high24h: row.highPrice24h,
+    low24h: row.lowPrice24h,
+    quoteVolume24h: row.turnover24h,
   }),
 };
 

@@ -10,9 +10,7 @@ import {
 import {
   countTickDecimals,
   nameSchema,
-  numericFieldSchema,
   parseDecimal,
-  parsePrice,
   parseRows,
   rowsSchema,
   tickSizeSchema,
@@ -29,6 +27,8 @@ import type { ExchangeApi, StatisticsFallback, SymbolList } from './ExchangeApi'
 const PRODUCTS_PATH = '/api/v3/brokerage/market/products';
 const ALL_PRODUCTS_QUERY = { product_type: 'SPOT' };
 const MAX_PRODUCT_PAGE_COUNT = 10;
+/** The limit is 10 requests a second. */
+const REQUEST_LIMIT = { burstSize: 5, requestsPerSecond: 5 };
 const COMMON_ASSET_NAMES = new Map([['CGLD', 'CELO']]);
 
 const errorSchema = z.object({ error: z.string(), message: z.string() });
@@ -53,13 +53,6 @@ const symbolRowSchema = statusSchema.extend({
   price_increment: tickSizeSchema,
   alias: z.string().nullish(),
 });
-const tickerRowSchema = statusSchema.extend({
-  price: numericFieldSchema,
-  price_percentage_change_24h: numericFieldSchema,
-  high_24h: numericFieldSchema,
-  low_24h: numericFieldSchema,
-  approximate_quote_24h_volume: numericFieldSchema,
-});
 const candlePageSchema = z.object({ candles: rowsSchema });
 const candleRowSchema = buildCandleRowSchema(
   { openTime: 'start', open: 'open', high: 'high', low: 'low', close: 'close', volume: 'volume' },
@@ -73,19 +66,22 @@ function isTrading(row: z.infer<typeof statusSchema>): boolean {
   return row.status === 'online' && !isRestricted;
 }
 
-const TICKER_FORMAT: TickerFormat<z.infer<typeof tickerRowSchema>> = {
+const TICKER_FORMAT: TickerFormat = {
   idField: 'product_id',
-  rowSchema: tickerRowSchema,
   convertRow(row) {
-    if (!isTrading(row)) {
+    const status = statusSchema.safeParse(row).data;
+    if (!status) {
+      return 'malformed';
+    }
+    if (!isTrading(status)) {
       return 'notTrading';
     }
     return {
-      lastPrice: parsePrice(row.price),
+      lastPrice: row.price,
       change24hPct: parseDecimal(String(row.price_percentage_change_24h).replace('%', '')),
-      high24h: parsePrice(row.high_24h),
-      low24h: parsePrice(row.low_24h),
-      quoteVolume24h: parseDecimal(row.approximate_quote_24h_volume),
+      high24h: row.high_24h,
+      low24h: row.low_24h,
+      quoteVolume24h: row.approximate_quote_24h_volume,
     };
   },
 };
@@ -153,7 +149,7 @@ async function fetchTickers(client: ExchangeClient, query: Query): Promise<Ticke
 }
 
 export function createCoinbaseApi(baseUrl = 'https://api.coinbase.com'): ExchangeApi {
-  const client = new ExchangeClient(baseUrl, classifyFailure);
+  const client = new ExchangeClient(baseUrl, classifyFailure, REQUEST_LIMIT);
   return {
     client,
     fetchSymbolList: () => fetchSymbolList(client),

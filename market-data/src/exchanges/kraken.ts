@@ -13,7 +13,6 @@ import {
   nameSchema,
   numericFieldSchema,
   parseDecimal,
-  parsePrice,
   parseRows,
 } from '../http/wireValues';
 import { MarketSourceError } from '../MarketSourceError';
@@ -74,20 +73,23 @@ const tickerEntrySchema = z.object({
 // Column 5 is the volume-weighted average price.
 const candleRowSchema = buildCandleRowSchema({ ...OHLCV_COLUMNS, volume: 6 }, SECOND_MS);
 
-const TICKER_FORMAT: TickerFormat<z.infer<typeof tickerEntrySchema>> = {
+const TICKER_FORMAT: TickerFormat = {
   idField: 'key',
   listRowIds: ({ base, quote }) =>
     (TICKER_KEY_NAMES.get(base) ?? [base]).map(name => `${name}/${quote}`),
-  rowSchema: tickerEntrySchema,
-  convertRow({ row }) {
+  convertRow(entry) {
+    const row = tickerEntrySchema.safeParse(entry).data?.row;
+    if (!row) {
+      return 'malformed';
+    }
     const baseVolume = parseDecimal(row.v[1]);
     const averagePrice = parseDecimal(row.p[1]);
     return {
-      lastPrice: parsePrice(row.c[0]),
+      lastPrice: row.c[0],
       change24hPct: computeChangePct(row.o, row.c[0]),
       changeBasis: 'utcDay',
-      high24h: parsePrice(row.h[1]),
-      low24h: parsePrice(row.l[1]),
+      high24h: row.h[1],
+      low24h: row.l[1],
       quoteVolume24h:
         baseVolume === null || averagePrice === null ? null : baseVolume * averagePrice,
     };

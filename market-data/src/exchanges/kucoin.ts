@@ -12,7 +12,6 @@ import {
   numericFieldSchema,
   parseDecimal,
   parseFractionAsPct,
-  parsePrice,
   parseRows,
   rowsSchema,
   tickSizeSchema,
@@ -23,6 +22,8 @@ import type { ExchangeApi, SymbolList } from './ExchangeApi';
 
 const SUCCESS_CODE = '200000';
 const RATE_LIMIT_CODE = '429000';
+/** The limit is a weight of 2,000 in 30 s, or 133 tickers. */
+const REQUEST_LIMIT = { burstSize: 12, requestsPerSecond: 4 };
 const RATE_LIMIT_WINDOW_MS = 30 * SECOND_MS;
 
 const outcomeSchema = z.object({ code: z.string(), msg: z.string().catch('') });
@@ -40,32 +41,24 @@ const symbolRowSchema = z.object({
   callauctionIsEnabled: z.boolean().nullish(),
   tradingStartTime: numericFieldSchema,
 });
-const tickerRowSchema = z.object({
-  last: numericFieldSchema,
-  changeRate: numericFieldSchema,
-  high: numericFieldSchema,
-  low: numericFieldSchema,
-  volValue: numericFieldSchema,
-});
 const candleRowSchema = buildCandleRowSchema(
   { openTime: 0, open: 1, close: 2, high: 3, low: 4, volume: 5 },
   SECOND_MS,
 );
 
-const TICKER_FORMAT: TickerFormat<z.infer<typeof tickerRowSchema>> = {
+const TICKER_FORMAT: TickerFormat = {
   idField: 'symbol',
-  rowSchema: tickerRowSchema,
   convertRow(row) {
     // KuCoin returns the success code with every figure null for an unknown symbol.
     if (row.last === null && row.volValue === null) {
       return 'notTrading';
     }
     return {
-      lastPrice: parsePrice(row.last),
+      lastPrice: row.last,
       change24hPct: parseFractionAsPct(row.changeRate),
-      high24h: parsePrice(row.high),
-      low24h: parsePrice(row.low),
-      quoteVolume24h: parseDecimal(row.volValue),
+      high24h: row.high,
+      low24h: row.low,
+      quoteVolume24h: row.volValue,
     };
   },
 };
@@ -104,14 +97,13 @@ async function fetchSymbolList(client: ExchangeClient): Promise<SymbolList> {
 }
 
 export function createKucoinApi(baseUrl = 'https://api.kucoin.com'): ExchangeApi {
-  const client = new ExchangeClient(baseUrl, classifyFailure);
+  const client = new ExchangeClient(baseUrl, classifyFailure, REQUEST_LIMIT);
   return {
     client,
     fetchSymbolList: () => fetchSymbolList(client),
     tickers: {
       maxBatchSize: 1,
-      // At weight 15 each, seven polls use 1,260 of the 2,000 allowed in 30 s.
-      maxSingleRequestCount: 12,
+      maxSingleRequestCount: REQUEST_LIMIT.burstSize,
       async fetchSelected([symbol]) {
         const response = await client.fetchJson(
           '/api/v1/market/stats',

@@ -7,7 +7,6 @@ import {
   nameSchema,
   numericFieldSchema,
   parseDecimal,
-  parsePrice,
   parseRows,
   rowsSchema,
   tickSizeSchema,
@@ -15,9 +14,9 @@ import {
 import type { MarketSourceErrorKind } from '../MarketSourceError';
 import {
   buildTickerResponse,
-  type Ticker,
   type TickerFormat,
   type TickerResponse,
+  type WireRow,
 } from '../tickers/tickerResponse';
 import { SECOND_MS, TIMEFRAME_DURATIONS_MS } from '../time';
 import type { ExchangeApi, SymbolList } from './ExchangeApi';
@@ -28,6 +27,8 @@ const FAILURE_KINDS = new Map<string, MarketSourceErrorKind>([
   ['50011', 'rateLimited'],
   ['50121', 'regionBlocked'],
 ]);
+/** The limit is 20 requests in 2 s. */
+const REQUEST_LIMIT = { burstSize: 10, requestsPerSecond: 5 };
 /** Several times the 2 s window of OKX's rate limits. */
 const RATE_LIMIT_DELAY_MS = 10 * SECOND_MS;
 /** `/candles` serves the last 1,440 rows; the remainder allows for an error of the clock. */
@@ -46,40 +47,25 @@ const symbolRowSchema = z.object({
   listTime: numericFieldSchema,
   contTdSwTime: numericFieldSchema,
 });
-const tickerRowSchema = z.object({
-  instId: z.string(),
-  last: numericFieldSchema,
-  open24h: numericFieldSchema,
-  high24h: numericFieldSchema,
-  low24h: numericFieldSchema,
-  volCcy24h: numericFieldSchema,
-  ts: numericFieldSchema,
-});
-type TickerRow = z.infer<typeof tickerRowSchema>;
 const candleRowSchema = buildCandleRowSchema(OHLCV_COLUMNS);
 
-function convertTickerRow(row: TickerRow): Ticker {
-  return {
-    lastPrice: parsePrice(row.last),
-    change24hPct: computeChangePct(row.open24h, row.last),
-    high24h: parsePrice(row.high24h),
-    low24h: parsePrice(row.low24h),
-    quoteVolume24h: parseDecimal(row.volCcy24h),
-  };
-}
-
 /** OKX's servers cache separately, so a later response can hold an older row. The newer one wins. */
-function createTickerFormat(): TickerFormat<TickerRow> {
-  const newestRows = new Map<string, TickerRow>();
+function createTickerFormat(): TickerFormat {
+  const newestRows = new Map<unknown, WireRow>();
   return {
     idField: 'instId',
-    rowSchema: tickerRowSchema,
     convertRow(row) {
       const previousRow = newestRows.get(row.instId) ?? row;
       const lagMs = Number(previousRow.ts) - Number(row.ts);
       const newestRow = lagMs > 0 && lagMs <= MAX_CACHE_LAG_MS ? previousRow : row;
       newestRows.set(row.instId, newestRow);
-      return convertTickerRow(newestRow);
+      return {
+        lastPrice: newestRow.last,
+        change24hPct: computeChangePct(newestRow.open24h, newestRow.last),
+        high24h: newestRow.high24h,
+        low24h: newestRow.low24h,
+        quoteVolume24h: newestRow.volCcy24h,
+      };
     },
   };
 }
@@ -116,7 +102,7 @@ async function fetchSymbolList(client: ExchangeClient): Promise<SymbolList> {
 }
 
 export function createOkxApi(baseUrl = 'https://www.okx.com'): ExchangeApi {
-  const client = new ExchangeClient(baseUrl, classifyFailure);
+  const client = new ExchangeClient(baseUrl, classifyFailure, REQUEST_LIMIT);
   const tickerFormat = createTickerFormat();
 
   async function fetchTickers(path: string, query: Query): Promise<TickerResponse> {
@@ -129,8 +115,7 @@ export function createOkxApi(baseUrl = 'https://www.okx.com'): ExchangeApi {
     fetchSymbolList: () => fetchSymbolList(client),
     tickers: {
       maxBatchSize: 1,
-      // Two overlapping polls fit the limit of 20 requests in 2 s.
-      maxSingleRequestCount: 10,
+      maxSingleRequestCount: REQUEST_LIMIT.burstSize,
       fetchSelected: ([instId]) => fetchTickers('/api/v5/market/ticker', { instId }),
       fetchAll: () => fetchTickers('/api/v5/market/tickers', { instType: 'SPOT' }),
     },

@@ -1,7 +1,7 @@
 import { setUpClock, setUpFixtureServer, START_TIME } from '../../../test/fixtures/exchanges/setup';
 import { WIRE_FIXTURES } from '../../../test/fixtures/exchanges/wireFixtures';
 
-setUpClock();
+const clock = setUpClock();
 const server = setUpFixtureServer();
 const { binance } = WIRE_FIXTURES;
 
@@ -70,6 +70,33 @@ test('reports a dropped connection as a network failure', async () => {
   };
 
   expect(await fetchCandleError('binance')).toMatchObject({ kind: 'network' });
+});
+
+test('reports a connection that is dropped after 10 s, as on Android, as a timeout', async () => {
+  server.handleRequest = async () => {
+    clock.time += 10_000;
+    await server.close();
+    return { body: [] };
+  };
+
+  expect(await fetchCandleError('binance')).toMatchObject({ kind: 'timeout' });
+});
+
+test('forbids HTTP caches to answer or store a request', async () => {
+  server.respondWith([]);
+
+  await server.createSource('binance').fetchTickers([binance.buildSymbol('ETH')]);
+
+  expect(server.lastRequestHeaders['cache-control']).toBe('no-cache, no-store');
+});
+
+test('spreads 11 concurrent Coinbase requests over more than a second', async () => {
+  const source = server.createSource('coinbase');
+  const startTime = performance.now();
+
+  await Promise.allSettled(Array.from({ length: 11 }, () => source.fetchSymbols()));
+
+  expect(performance.now() - startTime).toBeGreaterThan(1000);
 });
 
 test.each([

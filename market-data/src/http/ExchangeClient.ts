@@ -2,6 +2,7 @@ import axios, { type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 import { MarketSourceError, type MarketSourceErrorKind } from '../MarketSourceError';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time';
+import { RequestThrottle, type RequestLimit } from './RequestThrottle';
 import { parseDecimal } from './wireValues';
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
@@ -28,6 +29,10 @@ export type FailureClassifier = (response: RawResponse) => Failure | null;
 const httpClient = axios.create({
   timeout: REQUEST_TIMEOUT_MS,
   responseType: 'text',
+  // Android's HTTP cache would write each poll to disk, and could return an old price as a new one.
+  headers: { 'Cache-Control': 'no-cache, no-store' },
+  // React Native's default shares cookies with the article browser.
+  withCredentials: false,
   paramsSerializer: serializeQuery,
   validateStatus: () => true,
   transitional: { clarifyTimeoutError: true },
@@ -89,11 +94,15 @@ export function applyServerTime(times: ResponseTimes, serverTime: unknown): Resp
 export class ExchangeClient {
   /** Exchange clock minus local clock at the last response. */
   clockOffsetMs = 0;
+  private readonly throttle: RequestThrottle | undefined;
 
   constructor(
     private readonly baseUrl: string,
     private readonly classifyFailure: FailureClassifier,
-  ) {}
+    requestLimit?: RequestLimit,
+  ) {
+    this.throttle = requestLimit && new RequestThrottle(requestLimit);
+  }
 
   estimateExchangeTime(): number {
     return Date.now() + this.clockOffsetMs;
@@ -123,10 +132,15 @@ export class ExchangeClient {
   }
 
   private async sendRequest(url: string, query: Query): Promise<RawResponse> {
+    await this.throttle?.acquireToken();
+    const sentAt = Date.now();
     try {
       return readResponse(await httpClient.get<string>(url, { params: query }));
     } catch (error) {
-      const isTimeout = axios.isAxiosError(error) && error.code === 'ETIMEDOUT';
+      // React Native on Android reports its timeout as an ordinary network error.
+      const isTimeout =
+        Date.now() - sentAt >= REQUEST_TIMEOUT_MS ||
+        (axios.isAxiosError(error) && error.code === 'ETIMEDOUT');
       throw new MarketSourceError(isTimeout ? 'timeout' : 'network', `GET ${url} failed: ${error}`);
     }
   }

@@ -1,44 +1,48 @@
-import type { z } from 'zod';
 import type { ResponseTimes } from '../http/ExchangeClient';
 import type { Pair, SymbolInfo } from '../pair';
 
-export type Ticker = Pick<Pair, 'change24hPct' | 'high24h' | 'low24h' | 'quoteVolume24h'> & {
-  lastPrice: number | null;
+export type WireRow = Record<string, unknown>;
+
+/** The `unknown` fields are wire values, which `readTickerResponse` validates. */
+export type WireTicker = {
+  lastPrice: unknown;
+  high24h: unknown;
+  low24h: unknown;
+  quoteVolume24h: unknown;
+  change24hPct: number | null;
   /** Default: `rolling24h`. */
   changeBasis?: Pair['changeBasis'];
 };
 
-export type TickerLookup = Ticker | 'notTrading' | 'absent' | 'malformed';
+type TickerLookup = WireTicker | 'notTrading' | 'absent' | 'malformed';
 
 export type TickerResponse = ResponseTimes & {
   rowCount: number;
   findTicker(symbolInfo: SymbolInfo): TickerLookup;
 };
 
-export type TickerFormat<Row> = {
+export type TickerFormat = {
   idField: string;
   /** The ids that a symbol's row may have, in order of preference. Default: its `symbol`. */
   listRowIds?(symbolInfo: SymbolInfo): string[];
-  rowSchema: z.ZodType<Row>;
-  convertRow(row: Row): Ticker | 'notTrading';
+  convertRow(row: WireRow): TickerLookup;
 };
 
-function isRecord(value: unknown): value is Record<string, unknown> {
+function isRecord(value: unknown): value is WireRow {
   return typeof value === 'object' && value !== null;
 }
 
-/** Indexes `rows` by id. A row is validated only when it is looked up, since most never are. */
-export function buildTickerResponse<Row>(
+/** Indexes `rows` by id. A row is converted only when it is looked up, since most never are. */
+export function buildTickerResponse(
   rows: unknown[],
   { updatedAt, exchangeTime }: ResponseTimes,
-  format: TickerFormat<Row>,
+  format: TickerFormat,
 ): TickerResponse {
-  const rowsById = new Map<string, unknown>();
+  const rowsById = new Map<unknown, WireRow>();
   let hasUnidentifiedRow = false;
   for (const row of rows) {
-    const id = isRecord(row) ? row[format.idField] : undefined;
-    if (typeof id === 'string') {
-      rowsById.set(id, row);
+    if (isRecord(row) && typeof row[format.idField] === 'string') {
+      rowsById.set(row[format.idField], row);
     } else {
       hasUnidentifiedRow = true;
     }
@@ -46,13 +50,12 @@ export function buildTickerResponse<Row>(
 
   function findTicker(symbolInfo: SymbolInfo): TickerLookup {
     const rowIds = format.listRowIds?.(symbolInfo) ?? [symbolInfo.symbol];
-    const rowId = rowIds.find(id => rowsById.has(id));
-    if (rowId === undefined) {
-      // A row without an id may be this symbol's, so absence then proves no delisting.
-      return hasUnidentifiedRow ? 'malformed' : 'absent';
+    const row = rowsById.get(rowIds.find(id => rowsById.has(id)));
+    if (row) {
+      return format.convertRow(row);
     }
-    const result = format.rowSchema.safeParse(rowsById.get(rowId));
-    return result.success ? format.convertRow(result.data) : 'malformed';
+    // A row without an id may be this symbol's, so absence then proves no delisting.
+    return hasUnidentifiedRow ? 'malformed' : 'absent';
   }
 
   return { updatedAt, exchangeTime, rowCount: rowsById.size, findTicker };

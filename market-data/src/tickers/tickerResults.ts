@@ -1,8 +1,39 @@
 import type { ExchangeId } from '../exchange';
+import { parseDecimal, parsePrice } from '../http/wireValues';
 import type { TickerResult } from '../MarketSource';
 import { hasErrorKind } from '../MarketSourceError';
-import { getPairId, type SymbolInfo } from '../pair';
-import type { TickerResponse } from './tickerResponse';
+import { getPairId, type Pair, type SymbolInfo } from '../pair';
+import type { TickerResponse, WireTicker } from './tickerResponse';
+
+/** Returns null when `ticker` has no usable price. */
+function buildPair(
+  exchange: ExchangeId,
+  { symbol, base, quote, priceDecimals, isAlias }: SymbolInfo,
+  ticker: WireTicker,
+  { updatedAt, exchangeTime }: TickerResponse,
+): Pair | null {
+  const lastPrice = parsePrice(ticker.lastPrice);
+  if (lastPrice === null) {
+    return null;
+  }
+  const pair: Pair = {
+    id: getPairId({ exchange, symbol }),
+    exchange,
+    symbol,
+    base,
+    quote,
+    priceDecimals,
+    lastPrice,
+    change24hPct: ticker.change24hPct,
+    changeBasis: ticker.changeBasis ?? 'rolling24h',
+    high24h: parsePrice(ticker.high24h),
+    low24h: parsePrice(ticker.low24h),
+    quoteVolume24h: parseDecimal(ticker.quoteVolume24h),
+    updatedAt,
+    exchangeTime,
+  };
+  return isAlias ? { ...pair, isAlias } : pair;
+}
 
 /** `absentSymbols` have no row in `response`; `result` counts them as unavailable. */
 export function readTickerResponse(
@@ -13,31 +44,17 @@ export function readTickerResponse(
   const result: TickerResult = { pairs: [], unavailableSymbols: [] };
   const absentSymbols: SymbolInfo[] = [];
   for (const symbolInfo of symbols) {
-    const { symbol, base, quote, priceDecimals, isAlias } = symbolInfo;
     const ticker = response.findTicker(symbolInfo);
     if (ticker === 'absent') {
       absentSymbols.push(symbolInfo);
     }
     if (ticker === 'absent' || ticker === 'notTrading') {
-      result.unavailableSymbols.push(symbol);
-    } else if (ticker !== 'malformed' && ticker.lastPrice !== null) {
-      result.pairs.push({
-        id: getPairId({ exchange, symbol }),
-        exchange,
-        symbol,
-        base,
-        quote,
-        priceDecimals,
-        lastPrice: ticker.lastPrice,
-        change24hPct: ticker.change24hPct,
-        changeBasis: ticker.changeBasis ?? 'rolling24h',
-        high24h: ticker.high24h,
-        low24h: ticker.low24h,
-        quoteVolume24h: ticker.quoteVolume24h,
-        updatedAt: response.updatedAt,
-        exchangeTime: response.exchangeTime,
-        ...(isAlias && { isAlias }),
-      });
+      result.unavailableSymbols.push(symbolInfo.symbol);
+    } else if (ticker !== 'malformed') {
+      const pair = buildPair(exchange, symbolInfo, ticker, response);
+      if (pair) {
+        result.pairs.push(pair);
+      }
     }
   }
   return { result, absentSymbols };

@@ -11,7 +11,11 @@ import type { BackendClient } from './BackendClient';
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
 export function createBackendClient(baseUrl: string): BackendClient {
-  const httpClient = axios.create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
+  const httpClient = axios.create({
+    baseURL: baseUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    withCredentials: false,
+  });
 
   return {
     async fetchSentiment() {
