@@ -1,4 +1,5 @@
 import { addRecentPair } from '../../mobile/src/store/core/recentPairsSlice';
+import { recordRateLimit } from '../../mobile/src/store/core/exchangeStatusSlice';
 import { addWatchlistPair } from '../../mobile/src/store/core/watchlistSlice';
 import { writeCaches } from '../../mobile/src/store/persistence/writeCaches';
 import { buildPairRef } from '../fixtures/pairs';
@@ -39,6 +40,14 @@ test('leaves the state unchanged when a write fails', async () => {
   );
 
   expect(app.state.watchlist).toEqual([]);
+});
+
+test('refuses a change that would make its whole slice unreadable at the next start', async () => {
+  const invalidPair = buildPairRef({ priceDecimals: NaN });
+
+  await expect(app.saveChange(addWatchlistPair({ pair: invalidPair }))).rejects.toThrow(
+    'priceDecimals',
+  );
 });
 
 test('refuses a user data change that bypasses saveChange', () => {
@@ -122,4 +131,18 @@ test('writes a cache again after a failed write', async () => {
   await app.startProcess();
 
   expect(app.state.recentPairs).toEqual([btcPair]);
+});
+
+test.each([
+  ['characters', 'x'.repeat(1_000_000)],
+  ['UTF-8 bytes', '币'.repeat(340_000)],
+])('writes the other caches when one exceeds the size limit in %s', async (_unit, symbol) => {
+  const rateLimit = { limitedAt: 1, retryAt: 2 };
+  app.store.dispatch(addRecentPair(buildPairRef({ symbol })));
+  app.store.dispatch(recordRateLimit({ exchange: 'okx', ...rateLimit }));
+
+  await app.store.dispatch(writeCaches({ isThrottled: false }));
+  await app.startProcess();
+
+  expect(app.state.exchangeStatus.okx.rateLimit).toEqual(rateLimit);
 });

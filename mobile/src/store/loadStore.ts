@@ -16,7 +16,7 @@ export async function loadStore(
   const preloadedState = rootReducer(storedState, setDeviceLocale(services.device.getLocale()));
   const thunkServices: ThunkServices = {
     ...services,
-    stateWriter: new StateWriter(services.storage, preloadedState),
+    stateWriter: new StateWriter(services, preloadedState),
     taskCoordinator: new TaskCoordinator(),
   };
   const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkServices>({

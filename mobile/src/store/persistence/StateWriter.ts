@@ -1,7 +1,6 @@
 import { hasElapsed } from '@goldwick/market-data';
-import type { KeyValueStorage } from '../../platform/KeyValueStorage';
+import type { AppServices } from '../../platform/AppServices';
 import { listChangedSlices, type RootState } from '../rootReducer';
-import type { PersistenceKind } from './persistSlice';
 import { serializeStoredValue } from './storedValue';
 
 /** Writes the slices that differ between two states, in one atomic storage call. */
@@ -9,42 +8,40 @@ export class StateWriter {
   private lastCacheWriteAt: number | null = null;
 
   constructor(
-    private readonly storage: KeyValueStorage,
+    private readonly services: Pick<AppServices, 'storage' | 'logger'>,
     private writtenCacheState: RootState,
   ) {}
 
+  /** Rejects a value that fails its schema, because the next start would discard the whole slice. */
   async writeUserData(previousState: RootState, nextState: RootState): Promise<void> {
-    await this.writeChangedSlices('user', previousState, nextState);
+    const entries: Record<string, string> = {};
+    for (const { name, persistence } of listChangedSlices('user', previousState, nextState)) {
+      persistence.schema.parse(nextState[name]);
+      entries[persistence.key] = serializeStoredValue(persistence, nextState[name]);
+    }
+    if (Object.keys(entries).length > 0) {
+      await this.services.storage.setMany(entries);
+    }
   }
 
-  /** Does nothing within `minIntervalMs` of the previous cache write. */
+  /** Does nothing within `minIntervalMs` of the previous cache write. Skips an oversized slice. */
   async writeCaches(state: RootState, minIntervalMs: number): Promise<void> {
     const now = Date.now();
     if (!hasElapsed(this.lastCacheWriteAt, minIntervalMs, now)) {
       return;
     }
-    const sliceCount = await this.writeChangedSlices('cache', this.writtenCacheState, state);
-    this.writtenCacheState = state;
-    if (sliceCount > 0) {
+    const entries: Record<string, string> = {};
+    for (const { name, persistence } of listChangedSlices('cache', this.writtenCacheState, state)) {
+      try {
+        entries[persistence.key] = serializeStoredValue(persistence, state[name]);
+      } catch (error) {
+        this.services.logger.logError(`Serializing ${persistence.key} failed`, error);
+      }
+    }
+    if (Object.keys(entries).length > 0) {
+      await this.services.storage.setMany(entries);
       this.lastCacheWriteAt = now;
     }
-  }
-
-  /** Resolves to the number of slices written. */
-  private async writeChangedSlices(
-    kind: PersistenceKind,
-    previousState: RootState,
-    nextState: RootState,
-  ): Promise<number> {
-    const entries = listChangedSlices(kind, previousState, nextState).map(
-      ({ name, persistence }) => [
-        persistence.key,
-        serializeStoredValue(persistence, nextState[name]),
-      ],
-    );
-    if (entries.length > 0) {
-      await this.storage.setMany(Object.fromEntries(entries));
-    }
-    return entries.length;
+    this.writtenCacheState = state;
   }
 }

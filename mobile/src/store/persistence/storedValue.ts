@@ -9,10 +9,17 @@ type ParseResult<Data> =
 
 const envelopeSchema = z.object({ version: z.number(), data: z.unknown().optional() });
 
+/** An upper bound: a UTF-16 code unit outside ASCII takes at most three bytes. */
+function estimateUtf8Bytes(text: string): number {
+  const nonAsciiCount = text.match(/[^ -~]/g)?.length ?? 0;
+  return text.length + 2 * nonAsciiCount;
+}
+
 export function serializeStoredValue<Data>(format: StoredValueFormat<Data>, data: Data): string {
   const text = JSON.stringify({ version: format.version, data });
-  if (text.length > MAX_STORED_VALUE_BYTES) {
-    throw new Error(`${format.key} has length ${text.length}, above ${MAX_STORED_VALUE_BYTES}`);
+  const byteCount = estimateUtf8Bytes(text);
+  if (byteCount > MAX_STORED_VALUE_BYTES) {
+    throw new Error(`${format.key} has up to ${byteCount} bytes, above ${MAX_STORED_VALUE_BYTES}`);
   }
   return text;
 }
