@@ -10,7 +10,7 @@ export type PriceState = {
   ticker: Pair | null;
   /** The exchange reports the symbol as unknown or not trading. */
   isUnavailable: boolean;
-  /** The exchange's last ticker request failed. */
+  /** The last ticker request for this pair, or to its exchange, failed. */
   hasFetchFailed: boolean;
 };
 

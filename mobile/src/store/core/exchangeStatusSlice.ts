@@ -31,9 +31,14 @@ const slice = createSlice({
           status.clockOffsetMs = ticker.exchangeTime - ticker.updatedAt;
         }
       })
-      .addCase(recordTickerFailure, (statuses, { payload: { exchange, kind, failedAt } }) => {
+      .addCase(recordTickerFailure, (statuses, { payload }) => {
+        const { exchange, kind, requestedAt, failedAt } = payload;
         const status = statuses[exchange];
-        status.failure = { kind, failedAt, count: (status.failure?.count ?? 0) + 1 };
+        const previousCount = status.failure?.count ?? 0;
+        // Requests that were in flight together are one attempt.
+        const isSameAttempt = status.failure !== null && requestedAt < status.failure.failedAt;
+        const count = isSameAttempt ? previousCount : previousCount + 1;
+        status.failure = { kind, failedAt, count };
       }),
 });
 

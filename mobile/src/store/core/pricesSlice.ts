@@ -1,5 +1,5 @@
 import { getPairId, MINUTE_MS, pairSchema, type Pair } from '@goldwick/market-data';
-import { createSlice, original } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { persistSlice } from '../persistence/persistSlice';
 import { storeTickers } from './tickerActions';
@@ -10,10 +10,12 @@ const MAX_CACHED_PAIR_COUNT = 2000;
 const pricesSchema = z.object({
   tickersById: z.record(z.string(), pairSchema),
   unavailablePairIds: z.array(z.string()),
+  /** Pairs whose last request returned neither a price nor a delisting. */
+  failedPairIds: z.array(z.string()),
 });
 type PricesState = z.infer<typeof pricesSchema>;
 
-const initialState: PricesState = { tickersById: {}, unavailablePairIds: [] };
+const initialState: PricesState = { tickersById: {}, unavailablePairIds: [], failedPairIds: [] };
 
 /** Responses can overtake each other by seconds. A larger step back is a corrected clock. */
 function isOutOfOrder(ticker: Pair, cachedTicker: Pair | undefined): boolean {
@@ -35,25 +37,41 @@ function evictOldestTickers(tickersById: Record<string, Pair>): Record<string, P
 const slice = createSlice({
   name: 'prices',
   initialState,
-  reducers: {},
+  reducers: {
+    recordFailedPairs(draft, { payload: pairIds }: PayloadAction<string[]>) {
+      const previousIds = (original(draft) ?? draft).failedPairIds;
+      const failedPairIds = new Set([...previousIds, ...pairIds]);
+      if (failedPairIds.size > previousIds.length) {
+        draft.failedPairIds = [...failedPairIds].slice(-MAX_CACHED_PAIR_COUNT);
+      }
+    },
+  },
   extraReducers: builder =>
     builder.addCase(storeTickers, (draft, { payload: { exchange, pairs, unavailableSymbols } }) => {
       // Reading through the draft would create a proxy for each cached ticker.
       const prices = original(draft) ?? draft;
       const tickersById = { ...prices.tickersById };
       const unavailablePairIds = new Set(prices.unavailablePairIds);
+      const failedPairIds = new Set(prices.failedPairIds);
       for (const ticker of pairs) {
+        failedPairIds.delete(ticker.id);
         unavailablePairIds.delete(ticker.id);
         if (!isOutOfOrder(ticker, tickersById[ticker.id])) {
           tickersById[ticker.id] = ticker;
         }
       }
-      unavailableSymbols.forEach(symbol => unavailablePairIds.add(getPairId({ exchange, symbol })));
+      for (const symbol of unavailableSymbols) {
+        const pairId = getPairId({ exchange, symbol });
+        failedPairIds.delete(pairId);
+        unavailablePairIds.add(pairId);
+      }
       return {
         tickersById: evictOldestTickers(tickersById),
+        failedPairIds: [...failedPairIds],
         unavailablePairIds: [...unavailablePairIds].slice(-MAX_CACHED_PAIR_COUNT),
       };
     }),
 });
 
 export const pricesSlice = persistSlice(slice, { kind: 'cache', version: 1, schema: pricesSchema });
+export const { recordFailedPairs } = slice.actions;

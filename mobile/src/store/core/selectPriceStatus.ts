@@ -4,6 +4,7 @@ import {
   type MarketSourceErrorKind,
   type PairRef,
 } from '@goldwick/market-data';
+import { isRateLimited } from '../../domain/prices/exchangeStatus';
 import { isPriceStale } from '../../domain/prices/staleness';
 import type { RootState } from '../types';
 import { selectPausedUntil, selectPriceState } from './selectors';
@@ -19,10 +20,11 @@ export function selectPriceStatus(state: RootState, pairs: PairRef[], now: numbe
   const staleTickers = [];
   for (const pair of pairs) {
     const priceState = selectPriceState(state, pair);
-    const { failure } = state.exchangeStatus[pair.exchange];
+    const status = state.exchangeStatus[pair.exchange];
+    const errorKind = isRateLimited(status, now) ? 'rateLimited' : status.failure?.kind;
     const hasNoPrice = !priceState.ticker && !priceState.isUnavailable;
-    if (failure && (failure.kind === 'regionBlocked' || hasNoPrice)) {
-      return { kind: 'failed', exchange: pair.exchange, errorKind: failure.kind };
+    if (errorKind && (errorKind === 'regionBlocked' || hasNoPrice)) {
+      return { kind: 'failed', exchange: pair.exchange, errorKind };
     }
     if (priceState.ticker && isPriceStale(priceState, now)) {
       staleTickers.push(priceState.ticker);

@@ -1,7 +1,7 @@
 import { EXCHANGE_IDS, getPairId, type ExchangeId, type PairRef } from '@goldwick/market-data';
 import { createSelector } from '@reduxjs/toolkit';
 import type { ConversionData } from '../../domain/prices/conversion';
-import { buildPriceState, type PriceState } from '../../domain/prices/staleness';
+import type { PriceState } from '../../domain/prices/staleness';
 import { findQuietInterval } from '../../domain/quietHours';
 import { createLocalization } from '../../i18n/localization';
 import type { NotificationChannel } from '../../platform/Notifier';
@@ -19,11 +19,13 @@ export function selectDefaultExchange(state: RootState): ExchangeId {
 /** Returns a new object on each call; components use `usePriceState`. */
 export function selectPriceState(state: RootState, pair: PairRef): PriceState {
   const pairId = getPairId(pair);
-  return buildPriceState(
-    state.prices.tickersById[pairId],
-    state.prices.unavailablePairIds.includes(pairId),
-    state.exchangeStatus[pair.exchange],
-  );
+  const { tickersById, unavailablePairIds, failedPairIds } = state.prices;
+  const { failure } = state.exchangeStatus[pair.exchange];
+  return {
+    ticker: tickersById[pairId] ?? null,
+    isUnavailable: unavailablePairIds.includes(pairId),
+    hasFetchFailed: failure !== null || failedPairIds.includes(pairId),
+  };
 }
 
 export const selectConversionData = createSelector(

@@ -8,5 +8,6 @@ export const storeTickers = createAction<
 export const recordTickerFailure = createAction<{
   exchange: ExchangeId;
   kind: MarketSourceErrorKind;
+  requestedAt: number;
   failedAt: number;
 }>('tickers/recordFailure');

@@ -4,19 +4,28 @@ import {
   SECOND_MS,
   type ExchangeId,
   type PairRef,
+  type TickerResult,
 } from '@goldwick/market-data';
 import { listDistinctPairs } from '../../domain/pairs/listDistinctPairs';
+import { recordFailedPairs } from '../../store/core/pricesSlice';
 import { recordTickerFailure, storeTickers } from '../../store/core/tickerActions';
 import type { AppThunk } from '../../store/types';
 import { evaluateAlerts } from '../alerts/evaluateAlerts';
 import { runIsolated } from '../core/runIsolated';
 import { callExchange, getErrorKind, RequestSkippedError } from './callExchange';
+import { excludeHaltedPairs } from './excludeHaltedPairs';
 import type { RefreshOptions } from './PriceRequest';
 
 /** Just under the 30 s polling interval, so that timer jitter does not skip a tick. */
 const FULL_LIST_MAX_AGE_MS = 29.5 * SECOND_MS;
 
 type PairRefreshOptions = RefreshOptions & { displayedPairs?: PairRef[] };
+
+function listOmittedPairs(pairs: PairRef[], result: TickerResult): PairRef[] {
+  const pricedSymbols = result.pairs.map(({ symbol }) => symbol);
+  const reportedSymbols = new Set([...pricedSymbols, ...result.unavailableSymbols]);
+  return pairs.filter(({ symbol }) => !reportedSymbols.has(symbol));
+}
 
 function fetchAndStoreTickers(
   exchange: ExchangeId,
@@ -30,16 +39,22 @@ function fetchAndStoreTickers(
         .filter(pair => pair.exchange === exchange)
         .map(pair => pair.symbol),
     };
+    const requestedAt = Date.now();
     try {
-      const result = await dispatch(
+      const sourceResult = await dispatch(
         callExchange(exchange, source => source.fetchTickers(pairs, tickerOptions), { isManual }),
       );
+      const result = await dispatch(excludeHaltedPairs(exchange, sourceResult));
+      const omittedPairs = listOmittedPairs(pairs, result);
+      if (omittedPairs.length > 0) {
+        dispatch(recordFailedPairs(omittedPairs.map(getPairId)));
+      }
       dispatch(storeTickers({ ...result, exchange, receivedAt: Date.now() }));
     } catch (error) {
+      dispatch(recordFailedPairs(pairs.map(getPairId)));
       if (!(error instanceof RequestSkippedError)) {
-        dispatch(
-          recordTickerFailure({ exchange, kind: getErrorKind(error), failedAt: Date.now() }),
-        );
+        const kind = getErrorKind(error);
+        dispatch(recordTickerFailure({ exchange, kind, requestedAt, failedAt: Date.now() }));
       }
     }
   };
