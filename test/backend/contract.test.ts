@@ -118,6 +118,15 @@ describe.each(BACKEND_KINDS)('the %s backend', kind => {
     expect(response.status).toBe(304);
   });
 
+  test('answers 304 to an ETag that a compressing proxy has suffixed', async () => {
+    const { etag } = await fixture.fetchListings();
+    const headers = { 'if-none-match': etag.replace(/"$/, '-gzip"') };
+
+    const response = await fixture.sendRequest('/listings', { headers });
+
+    expect(response.status).toBe(304);
+  });
+
   test.each([
     ['/fx?base=XYZ', 'base'],
     ['/news?lang=', 'lang'],

@@ -67,6 +67,18 @@ test.each<[string, RequestListener]>([
   expect(items).toMatchObject([{ title: 'Previous A' }, { title: 'Current B' }]);
 });
 
+test('keeps an article from the future at the time of its first fetch', async () => {
+  addFeed('/en', 'en', 'Headline');
+  backend.setUpstreamBody('/en', buildRssFeed({ pubDate: '2027-01-09T21:00:00Z' }));
+  await refreshNews(backend.context);
+
+  backend.now += HOUR_MS;
+  await refreshNews(backend.context);
+
+  const { items } = await backend.getJson('/news?lang=en');
+  expect(items).toMatchObject([{ publishedAt: '2027-01-09T12:00:00.000Z' }]);
+});
+
 test('keeps updatedAt when every feed of a language fails', async () => {
   addFeed('/en', 'en', 'Headline');
   await refreshNews(backend.context);

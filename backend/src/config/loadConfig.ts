@@ -40,6 +40,11 @@ const newsFeedSchema = z.object({
   /** The publication name that the app shows. */
   source: z.string().min(1),
   url: httpUrlSchema,
+  /** The zone of the dates that state none. */
+  utcOffset: z
+    .string()
+    .regex(/^[+-]\d\d:\d\d$/, 'must be an offset such as +09:00')
+    .optional(),
 });
 export type NewsFeed = z.infer<typeof newsFeedSchema>;
 

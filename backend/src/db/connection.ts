@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { SECOND_MS } from '@goldwick/market-data';
 import type { FastifyBaseLogger } from 'fastify';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
@@ -10,11 +11,25 @@ const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
 const KEEP_ALIVE_DELAY_MS = 10 * SECOND_MS;
 /** Releases the locks of an instance that lost its network in a transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30 * SECOND_MS;
+/** Above the 30 s for which another instance can hold a lock, and the pool's 10 s idle timeout. */
+const SOCKET_TIMEOUT_MS = 40 * SECOND_MS;
+
+/**
+ * After a failover, TCP takes about 15 minutes to fail a query that gets no reply. The driver's
+ * `query_timeout` would return such a connection to the pool, possibly inside a transaction.
+ */
+function createSocket(): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(SOCKET_TIMEOUT_MS, () =>
+    socket.destroy(new Error(`PostgreSQL sent no data for ${SOCKET_TIMEOUT_MS} ms`)),
+  );
+}
 
 export function createPool(databaseUrl: string, logger: FastifyBaseLogger): Pool {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    stream: createSocket,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,

@@ -22,8 +22,9 @@ export function sendCachedResponse(
     return;
   }
   reply.header('etag', response.etag).header('cache-control', cacheControl);
-  // `includes` also matches a list of tags, and the W/ prefix that a compressing proxy adds.
-  if (reply.request.headers['if-none-match']?.includes(response.etag)) {
+  // A compressing proxy adds W/ before the quotes, or a suffix such as -gzip inside them.
+  const unquotedEtag = response.etag.slice(1, -1);
+  if (reply.request.headers['if-none-match']?.includes(unquotedEtag)) {
     reply.code(304).send();
     return;
   }

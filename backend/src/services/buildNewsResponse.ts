@@ -17,13 +17,10 @@ function computeArticleId(articleUrl: string): string {
 /** Merges `feeds`, which must not be empty, into the newest distinct articles. */
 export function buildNewsResponse(language: string, feeds: FetchedFeed[]): NewsResponse {
   const itemsById = new Map<string, NewsItem>();
-  for (const { source, articles, fetchedAt } of feeds) {
+  for (const { source, articles } of feeds) {
     for (const article of articles) {
       const id = computeArticleId(article.url);
-      // A publisher's wrong time zone must not date an article in the future.
-      const publishedTime = Math.min(Date.parse(article.publishedAt), fetchedAt);
-      const publishedAt = new Date(publishedTime).toISOString();
-      itemsById.set(id, { id, ...article, source, language, publishedAt });
+      itemsById.set(id, { id, ...article, source, language });
     }
   }
   const items = [...itemsById.values()]

@@ -62,6 +62,7 @@ test.each([
   '<enclosure url="https://news.example/show.mp3" type="audio/mpeg" length="1"/>',
   '<media:content url="https://news.example/clip.mp4" type="video/mp4"/>',
   '<media:thumbnail url="data:image/png;base64,AAAA"/>',
+  '<description><![CDATA[<img src="https://news.example/1f680.png" class="wp-smiley">]]></description>',
 ])('takes no thumbnail from %s', extraXml => {
   const [article] = parseNewsFeed(buildRssFeed({ extraXml }));
 
@@ -102,6 +103,42 @@ test('reads a date without a zone as UTC', () => {
   const [article] = parseNewsFeed(buildRssFeed({ pubDate: '2027-01-08 09:15:00' }));
 
   expect(article.publishedAt).toBe('2027-01-08T09:15:00.000Z');
+});
+
+test.each(['2027-01-08 09:15:00', 'Fri, 08 Jan 2027 09:15:00', 'Fri, 08 Jan 2027 09:15:00 KST'])(
+  'reads the date %s in the utcOffset of its feed',
+  pubDate => {
+    const [article] = parseNewsFeed(buildRssFeed({ pubDate }), '+09:00');
+
+    expect(article.publishedAt).toBe('2027-01-08T00:15:00.000Z');
+  },
+);
+
+test.each([
+  '2027-01-08T09:15:00Z',
+  '2027-01-08T06:15:00-03:00',
+  'Fri, 08 Jan 2027 09:15:00 GMT',
+  'Fri, 08 Jan 2027 04:15:00 EST',
+  'Fri, 08 Jan 2027 10:15:00 +0100',
+])('prefers the zone in the date %s to the utcOffset of its feed', pubDate => {
+  const [article] = parseNewsFeed(buildRssFeed({ pubDate }), '+09:00');
+
+  expect(article.publishedAt).toBe('2027-01-08T09:15:00.000Z');
+});
+
+test.each([
+  ['a byte order mark', '\uFEFF'],
+  ['blank lines', '\r\n\n'],
+])('reads a feed that starts with %s', (_description, prefix) => {
+  const feed = Buffer.concat([Buffer.from(prefix), buildRssFeed({ title: 'Valid' })]);
+
+  expect(parseNewsFeed(feed)).toMatchObject([{ title: 'Valid' }]);
+});
+
+test('reads a link whose ampersands are not escaped', () => {
+  const link = 'https://news.example/view?id=7&section=2&region=kr';
+
+  expect(parseNewsFeed(buildRssFeed({ link }))).toMatchObject([{ url: link }]);
 });
 
 test.each(['', '<!doctype html><html><body>Access denied</body></html>'])(

@@ -5,7 +5,8 @@ import type { FeedArticle } from '../db/schema';
 
 const MAX_TITLE_LENGTH = 300;
 const MAX_URL_LENGTH = 2048;
-const ZONELESS_DATE_PATTERN = /^\d{4}-\d\d-\d\d[T ][\d:.]+$/;
+/** A final time of day, alone or with a zone name that `Date.parse` rejects, such as KST. */
+const LOCAL_TIME_PATTERN = /([T ]\d\d?:\d\d[\d:.]*)( (?!GMT|UTC|[ECMP][SD]T)[A-Z]{3,4})?$/;
 /** Beyond four-digit years, `toISOString` leaves the format that the app accepts. */
 const MAX_PUBLICATION_TIME = Date.UTC(9999, 0);
 
@@ -68,9 +69,8 @@ function parseHttpUrl(text: string | undefined, baseUrl?: string): string | unde
   return isHttp && href.length <= MAX_URL_LENGTH ? href : undefined;
 }
 
-/** A date without a zone counts as UTC, so that the result does not depend on the server's zone. */
-function parseDate(text = ''): string | undefined {
-  const time = Date.parse(ZONELESS_DATE_PATTERN.test(text) ? `${text}Z` : text);
+function parseDate(text: string, utcOffset: string): string | undefined {
+  const time = Date.parse(text.replace(LOCAL_TIME_PATTERN, `$1${utcOffset}`));
   return time > 0 && time < MAX_PUBLICATION_TIME ? new Date(time).toISOString() : undefined;
 }
 
@@ -81,11 +81,15 @@ function parseTitle(text = ''): string {
   return codePoints.slice(0, MAX_TITLE_LENGTH).join('');
 }
 
+/** False for a tracking pixel, and for the image that WordPress substitutes for an emoji. */
+function isArticleImage({ width, height, class: className }: Record<string, string>): boolean {
+  const isTrackingPixel = width === '1' && height === '1';
+  return !isTrackingPixel && className !== 'wp-smiley';
+}
+
 function listImageSources(html = ''): (string | undefined)[] {
-  const isTrackingPixel = ({ width, height }: Record<string, string>): boolean =>
-    width === '1' && height === '1';
   return DomUtils.getElementsByTagName('img', parseDocument(html))
-    .filter(image => !isTrackingPixel(image.attribs))
+    .filter(image => isArticleImage(image.attribs))
     .map(image => image.attribs.src);
 }
 
@@ -108,15 +112,16 @@ function findThumbnailUrl(entry: FeedEntry, articleUrl: string): string | undefi
 
 /**
  * Returns the articles of an RSS or Atom document, newest first. An item without a title, a date or
- * an http(s) link is dropped. Throws when `bytes` is not a feed.
+ * an http(s) link is dropped. Throws when `bytes` is not a feed. `utcOffset` applies to the dates
+ * that state no zone.
  */
-export function parseNewsFeed(bytes: Uint8Array): FeedArticle[] {
+export function parseNewsFeed(bytes: Uint8Array, utcOffset = '+00:00'): FeedArticle[] {
   const text = decodeBuffer(Buffer.from(bytes), { defaultEncoding: 'utf-8' });
   const articles: FeedArticle[] = [];
   for (const entry of readEntries(text)) {
     const title = parseTitle(entry.title);
     const url = parseHttpUrl(entry.link);
-    const publishedAt = parseDate(entry.date);
+    const publishedAt = parseDate(entry.date ?? '', utcOffset);
     if (title && url && publishedAt) {
       articles.push({ title, url, imageUrl: findThumbnailUrl(entry, url), publishedAt });
     }

@@ -6,6 +6,8 @@ import { getExchangeBaseUrl } from '../../../dev/simulator/SimulatorControls';
 import { waitUntil } from '../waitUntil';
 
 const LISTENING_PATTERN = /Server listening at (http:[^"]+)/;
+/** Allows for a busy machine, and for a first job that fails and runs again a minute later. */
+const STARTUP_TIMEOUT_MS = 90_000;
 
 /** A backend in a child process. Every exchange is the simulator, and the feed list is empty. */
 export class BackendProcess {
@@ -35,11 +37,18 @@ export class BackendProcess {
     return this.child.exitCode === null && this.child.signalCode === null;
   }
 
-  async waitForUrl() {
-    await waitUntil(() => LISTENING_PATTERN.test(this.output) || !this.isRunning);
+  /** Rejects with the output of the process when it exits, or when `isMet` times out. */
+  async waitForStartupStep(isMet: () => boolean) {
+    await waitUntil(() => isMet() || !this.isRunning, STARTUP_TIMEOUT_MS).catch(() => {
+      throw new Error(`Startup exceeded ${STARTUP_TIMEOUT_MS} ms at ${isMet}: ${this.output}`);
+    });
     if (!this.isRunning) {
       throw new Error(`The backend exited during startup: ${this.output}`);
     }
+  }
+
+  async waitForUrl() {
+    await this.waitForStartupStep(() => LISTENING_PATTERN.test(this.output));
     return LISTENING_PATTERN.exec(this.output)[1];
   }
 

@@ -1,4 +1,4 @@
-// These tests wait on real time, so they run concurrently, each with its own database and process.
+// Each test has its own database and process. Those that wait on real time run concurrently.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createBackendClient } from '../../../mobile/src/api/createBackendClient';
 import { waitUntil } from '../waitUntil';
@@ -7,7 +7,7 @@ import { runDeliveryScenario, type DeliveryScenario } from './runDeliveryScenari
 const OUTAGE_DURATION_MS = 30_000;
 const DELIVERY_DEADLINE_MS = 90_000;
 
-jest.setTimeout(180_000);
+jest.setTimeout(300_000);
 
 /** Resolves to the time from `faultTime` until all 1,000 devices have the push. */
 async function measureRecoveryMs(scenario: DeliveryScenario, faultTime: number) {
@@ -41,6 +41,17 @@ test.concurrent('survives a 30 s database outage and delivers every push within 
   }),
 );
 
+test.concurrent('delivers every push within 90 s after its database connections stall', () =>
+  runDeliveryScenario(async scenario => {
+    const faultTime = Date.now();
+    scenario.databaseProxy.stallConnections();
+
+    scenario.resumeGateway();
+
+    expect(await measureRecoveryMs(scenario, faultTime)).toBeLessThan(DELIVERY_DEADLINE_MS);
+  }),
+);
+
 test.concurrent('survives a 30 s gateway outage and delivers every push within 90 s', () =>
   runDeliveryScenario(async scenario => {
     const faultTime = Date.now();
@@ -55,7 +66,7 @@ test.concurrent('survives a 30 s gateway outage and delivers every push within 9
   }),
 );
 
-test.concurrent('finishes its batches on SIGTERM, so that a restart repeats no push', () =>
+test('finishes its batches on SIGTERM, so that a restart repeats no push', () =>
   runDeliveryScenario(async scenario => {
     const exitCode = scenario.backend.sendSignal('SIGTERM');
     await waitUntil(() => scenario.backend.output.includes('Shutting down'));
@@ -63,13 +74,12 @@ test.concurrent('finishes its batches on SIGTERM, so that a restart repeats no p
     expect(await exitCode).toBe(0);
 
     scenario.startBackend();
-    await waitUntil(() => scenario.countNotifiedDevices() === 1000);
+    await waitUntil(() => scenario.countNotifiedDevices() === 1000, DELIVERY_DEADLINE_MS);
 
     expect(scenario.gateway.calls).toHaveLength(1000);
-  }),
-);
+  }));
 
-test.concurrent('fails its health check but serves cached routes during a database outage', () =>
+test('fails its health check but serves cached routes during a database outage', () =>
   runDeliveryScenario(async ({ backend, databaseProxy }) => {
     const url = await backend.waitForUrl();
     await waitUntil(async () => (await fetch(`${url}/fx`)).ok);
@@ -79,10 +89,9 @@ test.concurrent('fails its health check but serves cached routes during a databa
 
     expect((await fetch(`${url}/health`)).status).toBe(503);
     expect((await fetch(`${url}/fx`)).status).toBe(200);
-  }),
-);
+  }));
 
-test.concurrent('logs no device token, even when gateway errors contain one', () =>
+test('logs no device token, even when gateway errors contain one', () =>
   runDeliveryScenario(async ({ backend, gateway, resumeGateway }) => {
     const client = createBackendClient(await backend.waitForUrl());
     gateway.isAvailable = false;
@@ -94,5 +103,4 @@ test.concurrent('logs no device token, even when gateway errors contain one', ()
     expect(backend.output).toContain('outage in send for [token]');
     expect(backend.output).toContain('outage in registerDevice for [token]');
     expect(backend.output).not.toContain('device-token');
-  }),
-);
+  }));

@@ -6,13 +6,16 @@ import { DevEnvironment } from '../../../dev/backend/DevEnvironment';
 import { createTemporaryDatabase } from '../../../dev/database';
 import type { FakePushGateway } from '../../../dev/FakePushGateway';
 import { startExchangeSimulator } from '../../../dev/simulator/startExchangeSimulator';
+import { TaskCoordinator } from '../../../mobile/src/store/TaskCoordinator';
 import { startHttpServer } from '../startHttpServer';
-import { waitUntil } from '../waitUntil';
 import { BackendProcess } from './BackendProcess';
 import { startDatabaseProxy } from './startDatabaseProxy';
 
 const TOKENS = Array.from({ length: 1000 }, (_item, index) => `device-token-${index}`);
 const CALL_COUNT_BEFORE_PAUSE = 100;
+
+/** Startup is CPU-bound, so concurrent scenarios start one at a time. */
+const startupCoordinator = new TaskCoordinator();
 
 export type DeliveryScenario = {
   backend: BackendProcess;
@@ -79,14 +82,17 @@ export async function runDeliveryScenario(runTest: (scenario: DeliveryScenario) 
     return backend;
   }
 
-  try {
+  async function startDelivery() {
     await seedDatabase(database.url, environment);
     simulator.listToken('binance', 'ZZZ');
     const backend = startBackend();
-    await backend.waitForUrl();
-    await waitUntil(() => heldCalls.length > 0);
+    await backend.waitForStartupStep(() => heldCalls.length > 0);
+    return backend;
+  }
+
+  try {
     await runTest({
-      backend,
+      backend: await startupCoordinator.runExclusive('startup', startDelivery),
       gateway,
       databaseProxy,
       startBackend,

@@ -27,9 +27,16 @@ export async function startDatabaseProxy(databaseUrl: string) {
       isAvailable = false;
       clientSockets.forEach(socket => socket.destroy());
     },
+    /** The open connections lose their requests without closing, as after a failover. */
+    stallConnections() {
+      clientSockets.forEach(socket => socket.unpipe().resume());
+    },
     endOutage() {
       isAvailable = true;
     },
-    close: () => server.close(),
+    close() {
+      server.close();
+      clientSockets.forEach(socket => socket.destroy());
+    },
   };
 }
