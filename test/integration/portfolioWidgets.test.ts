@@ -67,7 +67,7 @@ describe.each(['wallet', 'portfolioPro'])('the %s widget', style => {
   });
 });
 
-test('a centre tap flips portfolioPro to the holdings', async () => {
+test('a tap on the center target flips portfolioPro to the holdings', async () => {
   const { app, widgetId } = await startWithWidget({ style: 'portfolioPro' });
 
   await app.device.tapWidget(widgetId, 'center');

@@ -4,6 +4,7 @@ import { FULL_LIST_INTERVAL_MS } from '../../domain/portfolio/refreshIntervals';
 import { getWidgetMaxAgeMs } from '../../domain/prices/staleness';
 import { allocationColors } from '../../theme/allocationColors';
 import type { WidgetData, WidgetPortfolio } from '../../widgets/WidgetData';
+import { selectPriceState } from '../core/selectors';
 import type { RootState } from '../types';
 import { selectValuation } from './selectors';
 
@@ -25,7 +26,7 @@ function selectWidgetPortfolio(state: RootState, currency: BaseCurrency | null):
     allocation: buildAllocation(valuation, allocationColors),
     unpricedCount: valuation.unpricedCount,
     updatedAt: tickers.length > 0 ? Math.min(...tickers.map(ticker => ticker.updatedAt)) : null,
-    hasFetchFailed: tickers.some(ticker => state.exchangeStatus[ticker.exchange].failure !== null),
+    hasFetchFailed: tickers.some(ticker => selectPriceState(state, ticker).hasFetchFailed),
   };
 }
 

@@ -18,7 +18,7 @@ import {
   requiresReferenceTicker,
   type ConversionData,
 } from '../../domain/prices/conversion';
-import { buildPriceState, isPriceStale } from '../../domain/prices/staleness';
+import { isPriceStale } from '../../domain/prices/staleness';
 import { selectConversionData, selectPriceState } from '../core/selectors';
 import type { RootState } from '../types';
 
@@ -97,11 +97,7 @@ export function selectHasUsdRate(state: RootState, currency: string): boolean {
 /** Returns the snapshot that the cached prices give at `now`, whether or not it is saved. */
 export function selectLiveSnapshot(state: RootState, now: number): Snapshot | null {
   const isStale = (ticker: Pair): boolean =>
-    isPriceStale(
-      buildPriceState(ticker, false, state.exchangeStatus[ticker.exchange]),
-      now,
-      SNAPSHOT_MAX_PRICE_AGE_MS,
-    );
+    isPriceStale(selectPriceState(state, ticker), now, SNAPSHOT_MAX_PRICE_AGE_MS);
   const { conversionData } = selectPortfolioPrices(state);
   return buildSnapshot(selectValuation(state, SNAPSHOT_CURRENCY), conversionData, { now, isStale });
 }
