@@ -6,6 +6,7 @@ import { ReplayMarketSource } from '../../dev/ReplayMarketSource';
 import { armAlert } from '../../mobile/src/tasks/alerts/armAlerts';
 import { buildPriceAlert } from '../fixtures/alerts';
 import { buildPairRef } from '../fixtures/pairs';
+import { InterruptibleProcess } from '../InterruptibleProcess';
 
 jest.useFakeTimers();
 
@@ -25,47 +26,6 @@ const scenarioArbitrary = fc.record({
   clockOffsetMin: fc.constantFrom(0, 5, -5),
   overlappingCycleCount: fc.integer({ min: 1, max: 2 }),
 });
-
-/**
- * Starts a process that calls `isFatalStep` before and after each storage write and each post.
- * From the first step for which that is true, none of its writes or posts starts or returns.
- */
-function startInterruptibleProcess(device, marketSources, isFatalStep) {
-  let isTerminated = false;
-  let reportTermination;
-  const termination = new Promise(resolve => (reportTermination = resolve));
-
-  async function passStep() {
-    isTerminated ||= isFatalStep();
-    if (isTerminated) {
-      reportTermination();
-      await new Promise(() => {});
-    }
-  }
-
-  function interceptMethod(service, methodName) {
-    const callMethod = async parameter => {
-      await passStep();
-      await service[methodName](parameter);
-      await passStep();
-    };
-    return Object.assign(Object.create(service), { [methodName]: callMethod });
-  }
-
-  const runtime = startHeadlessRuntime(device, {
-    marketSources,
-    storage: interceptMethod(device.storage, 'setMany'),
-    notifier: interceptMethod(device.notifier, 'postNotification'),
-  });
-  return {
-    runCycle: () =>
-      Promise.race([
-        runtime.runBackgroundEvent({ type: 'refresh', trigger: 'periodic' }),
-        termination,
-      ]),
-    isTerminated: () => isTerminated,
-  };
-}
 
 /** Runs each cycle in a new process, and terminates the one that reaches `fatalStepNumber`. */
 async function runScenario(
@@ -93,13 +53,14 @@ async function runScenario(
 
   async function runCycles(minute, isFatalStep) {
     jest.setSystemTime(START_TIME + minute * MINUTE_MS - market.clockOffsetMs);
-    const { runCycle, isTerminated } = startInterruptibleProcess(
-      device,
-      marketSources,
-      isFatalStep,
-    );
+    const appProcess = new InterruptibleProcess(device, { marketSources }, () => {
+      if (isFatalStep()) {
+        appProcess.terminateProcess();
+      }
+    });
+    const runCycle = () => appProcess.runBackgroundEvent({ type: 'refresh', trigger: 'periodic' });
     await Promise.all(Array.from({ length: overlappingCycleCount }, runCycle));
-    if (!isTerminated()) {
+    if (!appProcess.isTerminated) {
       // The user dismisses everything, so that a later post of the same id counts as a duplicate.
       device.notifier.displayed = [];
     }
