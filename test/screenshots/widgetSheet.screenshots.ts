@@ -31,6 +31,8 @@ test('no two texts of a widget overlap when Chromium measures them', async ({ pa
       return boxes.flatMap((box, index) =>
         boxes
           .slice(index + 1)
+          // Text with a shadow is drawn twice at the same position.
+          .filter(other => other.text !== box.text || other.left !== box.left)
           .filter(other => box.left < other.right && other.left < box.right)
           .filter(other => box.top < other.bottom && other.top < box.bottom)
           .map(other => [box.text, other.text]),

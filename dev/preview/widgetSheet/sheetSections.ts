@@ -17,12 +17,14 @@ import { getWidgetStates, type WidgetStates } from './widgetStates';
 type SheetFigure = { caption: string; displayList: DisplayList };
 type SheetSection = { title: string; backdrop?: 'light' | 'transparent'; figures: SheetFigure[] };
 
+const TALL_CELL_SIZE = { width: 84, height: 112 };
 const LANDSCAPE_CELL_SIZE = { width: 155, height: 60 };
 
 const CUSTOMIZATIONS: WidgetStates = {
   ...Object.fromEntries(
     Object.entries(APPEARANCE_PRESETS).map(([name, appearance]) => [name, { appearance }]),
   ),
+  'clear, dark text': { appearance: { ...APPEARANCE_PRESETS.light, opacity: 0 } },
   'half transparent': { appearance: { opacity: 55 } },
   photo: { appearance: { photoFileName: SAMPLE_PHOTO_FILE_NAME } },
   'missing photo': { appearance: { photoFileName: 'deleted.jpg' } },
@@ -58,12 +60,11 @@ function buildSizeFigures(getSize: (style: WidgetStyle) => SizeDp): SheetFigure[
   );
 }
 
-function getLandscapeSize(style: WidgetStyle): SizeDp {
-  const { columnCount, rowCount } = WIDGET_SIZES[style];
-  return {
-    width: columnCount * LANDSCAPE_CELL_SIZE.width,
-    height: rowCount * LANDSCAPE_CELL_SIZE.height,
-  };
+function buildCellFigures(cellSize: SizeDp): SheetFigure[] {
+  return buildSizeFigures(style => ({
+    width: WIDGET_SIZES[style].columnCount * cellSize.width,
+    height: WIDGET_SIZES[style].rowCount * cellSize.height,
+  }));
 }
 
 function buildSetupAndBubbleFigures(): SheetFigure[] {
@@ -97,7 +98,8 @@ export function buildSheetSections(): SheetSection[] {
       title: 'tall portrait row',
       figures: buildSizeFigures(style => ({ ...WIDGET_SIZES[style].defaultSize, height: 110 })),
     },
-    { title: 'landscape sizes', figures: buildSizeFigures(getLandscapeSize) },
+    { title: 'tall portrait cells', figures: buildCellFigures(TALL_CELL_SIZE) },
+    { title: 'landscape sizes', figures: buildCellFigures(LANDSCAPE_CELL_SIZE) },
     { title: 'one landscape row', figures: buildSizeFigures(() => ({ width: 620, height: 60 })) },
     { title: 'customization', figures: customizedFigures },
     { title: 'light wallpaper', backdrop: 'light', figures: customizedFigures },

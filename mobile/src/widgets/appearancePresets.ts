@@ -21,10 +21,11 @@ export const APPEARANCE_PRESETS = {
   clear: { ...DARK, opacity: 0 },
 } satisfies Record<string, WidgetAppearance>;
 
+/** Dense enough for light text on a light wallpaper. */
 const GLASS: WidgetAppearance = {
   ...DARK,
-  bgColor: '#2B2A66',
-  opacity: 45,
+  bgColor: '#1E1B4B',
+  opacity: 65,
   borderColor: '#FFFFFF',
 };
 

@@ -18,6 +18,7 @@ import { getWidgetColors } from './widgetTheme';
 /** Below this height, the 48 dp bottom corners would overlap the settings corner. */
 const MIN_BOTTOM_TARGET_HEIGHT = 96;
 const MAX_CONTENT_SCALE = 2.2;
+const MAX_COMPACT_HEIGHT = 154;
 
 const CONTENT_BUILDERS: Record<WidgetStyle, (context: WidgetContext) => WidgetContent> = {
   standard: buildStandardContent,
@@ -29,6 +30,11 @@ const CONTENT_BUILDERS: Record<WidgetStyle, (context: WidgetContext) => WidgetCo
   wallet: buildWalletContent,
   portfolioPro: buildPortfolioProContent,
 };
+
+/** One line would leave a compact widget of two or more launcher rows almost empty. */
+function getLayoutStyle(style: WidgetStyle, { height }: SizeDp): WidgetStyle {
+  return style === 'compact' && height > MAX_COMPACT_HEIGHT ? 'standard' : style;
+}
 
 /** The content grows in steps of 10% once both dimensions exceed the style's default size. */
 function getContentScale(style: WidgetStyle, { width, height }: SizeDp): number {
@@ -42,7 +48,8 @@ export function buildWidgetDisplayList(
   widgetData: WidgetData,
   sizeDp: SizeDp,
 ): DisplayList {
-  const { style, appearance } = widgetConfig;
+  const { appearance } = widgetConfig;
+  const style = getLayoutStyle(widgetConfig.style, sizeDp);
   const { t } = widgetData.localization;
   const size = clampWidgetSize(style, sizeDp);
   const scale = getContentScale(style, size);

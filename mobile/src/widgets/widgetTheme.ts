@@ -30,6 +30,8 @@ export type WidgetColors = {
   accent: string;
   positive: string;
   negative: string;
+  /** True for stale values, whose colours are all `secondary`. */
+  isMuted: boolean;
 };
 
 export function isMostlyTransparent({ opacity }: WidgetAppearance): boolean {
@@ -61,6 +63,7 @@ export function getWidgetColors(appearance: WidgetAppearance): WidgetColors {
     accent: ensureContrast(palette.accent, surface),
     positive: ensureContrast(palette.positive, surface),
     negative: ensureContrast(palette.negative, surface),
+    isMuted: false,
   };
 }
 
@@ -72,5 +75,6 @@ export function muteColors({ surface, secondary }: WidgetColors): WidgetColors {
     accent: secondary,
     positive: secondary,
     negative: secondary,
+    isMuted: true,
   };
 }

@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
-import { Filter, Image, LinearGradient, Text } from 'react-native-svg';
+import { PixelRatio } from 'react-native';
+import { FeGaussianBlur, Filter, Image, LinearGradient, Text } from 'react-native-svg';
 import { buildSampleWidget, SAMPLE_TIME } from '../../../../test/fixtures/widgets';
 import DisplayListView from './DisplayListView';
 
@@ -44,7 +45,7 @@ test('gives two views different gradient ids', () => {
   ).toBe(2);
 });
 
-test('blurs all text shadows with one filter', () => {
+test('blurs all text shadows with one filter per sigma', () => {
   render(
     <DisplayListView
       displayList={buildSampleWidget('topVolume', { appearance: { opacity: 0 } })}
@@ -52,7 +53,16 @@ test('blurs all text shadows with one filter', () => {
     />,
   );
 
-  expect(screen.UNSAFE_getAllByType(Filter)).toHaveLength(1);
+  expect(screen.UNSAFE_getAllByType(Filter)).toHaveLength(2);
+});
+
+test('converts the sigma of a glow to bitmap pixels', () => {
+  jest.spyOn(PixelRatio, 'get').mockReturnValue(4);
+  const displayList = buildSampleWidget('standard', { appearance: { neonGlow: true } });
+
+  render(<DisplayListView displayList={displayList} now={SAMPLE_TIME} scale={0.5} />);
+
+  expect(screen.UNSAFE_getAllByType(FeGaussianBlur)[0].props.stdDeviation).toBe(8.75);
 });
 
 test('resolves a photo through getPhotoUri', () => {

@@ -32,7 +32,7 @@ export default function DisplayListView({
       <Svg {...scaledSize} viewBox={`0 0 ${width} ${height}`}>
         {groups.map(({ glow, commands }, groupIndex) => (
           <Fragment key={groupIndex}>
-            {glow && <GlowLayer glow={glow} commands={commands} size={displayList} />}
+            {glow && <GlowLayer glow={glow} commands={commands} size={displayList} scale={scale} />}
             {commands.map((command, index) => {
               switch (command.type) {
                 case 'text':

@@ -80,7 +80,7 @@ export function createWrappedText(text: string, style: TextStyle, maxWidth: numb
 /** Joins two single-line text nodes on the baseline of `text`. `suffix` must not be taller. */
 export function appendOnBaseline(text: LayoutNode, suffix: LayoutNode, gap: number): LayoutNode {
   if (text === EMPTY_NODE || suffix === EMPTY_NODE) {
-    return text;
+    return createRow([text, suffix], gap);
   }
   const offset = ((text.height - suffix.height) * CAP_HEIGHT) / LINE_HEIGHT / 2;
   return createRow([text, { ...suffix, draw: (x, y) => suffix.draw(x, y + offset) }], gap);

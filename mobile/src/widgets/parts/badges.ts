@@ -7,6 +7,7 @@ import {
   isLightColor,
   WHITE,
 } from '../../domain/colorContrast';
+import type { Fill } from '../../domain/displayList';
 import { getChangeColor, palette, radii, TINT_OPACITY } from '../../theme';
 import { getLetterBadge } from '../../theme/letterBadge';
 import type { DisplayChange } from '../displayPrice';
@@ -19,26 +20,42 @@ export const BADGE_HEIGHT = 19;
 const BADGE_PADDING = 6;
 /** A mid-tone has at least this contrast with both black and white. */
 const MIN_MID_TONE_CONTRAST = 2;
-const NEUTRAL_TINT_OPACITY = 0.28;
 const LETTER_SIZE_RATIO = 0.56;
 
-/** A mid-tone surface has no contrast to spare for a tint, so its badge moves away from the text colour. */
-function getBadgeTint(color: string, surface: string): { color: string; opacity: number } {
-  const neutralColor = isLightColor(surface) ? WHITE : BLACK;
-  return getContrastRatio(neutralColor, surface) < MIN_MID_TONE_CONTRAST
-    ? { color, opacity: TINT_OPACITY }
-    : { color: neutralColor, opacity: NEUTRAL_TINT_OPACITY };
+type BadgeColorName = 'accent' | 'positive' | 'negative';
+
+function isMidTone(color: string): boolean {
+  return getContrastRatio(isLightColor(color) ? WHITE : BLACK, color) >= MIN_MID_TONE_CONTRAST;
 }
 
-export function createBadge(text: string, color: string, colors: WidgetColors): LayoutNode {
-  const tint = getBadgeTint(color, colors.surface);
-  const textColor = ensureContrast(color, blendColors(colors.surface, tint.color, tint.opacity));
+/**
+ * On a mid-tone, which includes photos and translucent cards, text with enough contrast has almost
+ * no hue left. An opaque fill keeps a rise and a fall apart there.
+ */
+function getBadgePaint(
+  colorName: BadgeColorName,
+  colors: WidgetColors,
+): { fill: Fill; textColor: string } {
+  if (isMidTone(colors.surface)) {
+    const fillColor = colors.isMuted ? palette.textSecondary : palette[colorName];
+    return { fill: createSolidFill(fillColor), textColor: palette.textOnFill };
+  }
+  const color = colors[colorName];
+  return {
+    fill: createSolidFill(color, TINT_OPACITY),
+    textColor: ensureContrast(color, blendColors(colors.surface, color, TINT_OPACITY)),
+  };
+}
+
+export function createBadge(
+  text: string,
+  colorName: BadgeColorName,
+  colors: WidgetColors,
+): LayoutNode {
+  const { fill, textColor } = getBadgePaint(colorName, colors);
   const label = createText(text, { ...FONTS.badge, color: textColor, align: 'center' });
   const size = { width: label.width + 2 * BADGE_PADDING, height: BADGE_HEIGHT };
-  return createStack([
-    createRect(size, createSolidFill(tint.color, tint.opacity), radii.badge),
-    createBox(label, size, 'center'),
-  ]);
+  return createStack([createRect(size, fill, radii.badge), createBox(label, size, 'center')]);
 }
 
 export function getChangeTextColor(change: DisplayChange, colors: WidgetColors): string {
@@ -57,7 +74,7 @@ export function createChangeBadge(
   const color = getChangeTextColor(change, colors);
   const label = createText(change.text, { ...FONTS.badge, color });
   if (label.width + 2 * BADGE_PADDING <= maxWidth) {
-    return createBadge(change.text, color, colors);
+    return createBadge(change.text, getChangeColor(change.percent), colors);
   }
   return label.width <= maxWidth ? label : EMPTY_NODE;
 }

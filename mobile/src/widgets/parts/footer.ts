@@ -57,9 +57,9 @@ export function createFooter(
   context: WidgetContext,
   statusTimeline: StatusTimeline,
   caption: FooterCaption,
+  width = context.size.width,
 ): LayoutNode {
   const { colors } = context;
-  const { width } = context.size;
   const warningWidth = width - STATUS_ICON_SIZE - CAPTION_GAP;
   const warning = createTruncatedText(
     caption.warning ?? '',

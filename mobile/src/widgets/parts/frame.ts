@@ -1,5 +1,5 @@
-import { BLACK, isLightColor, WHITE } from '../../domain/colorContrast';
-import type { DrawCommand, Fill, Glow, RectCommand, SizeDp } from '../../domain/displayList';
+import { BLACK, WHITE } from '../../domain/colorContrast';
+import type { DrawCommand, Fill, RectCommand, SizeDp } from '../../domain/displayList';
 import type { WidgetAppearance } from '../../domain/widgetConfig';
 import type { LayoutNode } from '../layout/LayoutNode';
 import { scaleCommand } from '../layout/scaleCommand';
@@ -10,13 +10,15 @@ import {
   isMostlyTransparent,
   PHOTO_SCRIM_OPACITY,
 } from '../widgetTheme';
+import { addTextShadow } from './textShadow';
 
 const MAX_GLOW_MARGIN = 7;
 const MIN_GLOW_STROKE_WIDTH = 1;
 /** A rounded corner cuts 1 - 1/√2 of its radius off each side of an inscribed rectangle. */
 const CORNER_INSET_RATIO = 0.3;
 const GLASS_RIM_OPACITY = 0.35;
-const TEXT_SHADOW_SIGMA = 1.4;
+/** Fractions of the glow margin. One blurred copy of a thin stroke is too faint to read as a glow. */
+const GLOW_SIGMA_RATIOS = [0.5, 0.3];
 
 type Area = SizeDp & { x: number; y: number };
 type RoundedArea = Area & { cornerRadius: number };
@@ -77,19 +79,25 @@ function drawOutline(
   appearance: WidgetAppearance,
   card: RoundedArea,
   isGlass: boolean,
-): RectCommand {
+): RectCommand[] {
   const { borderColor: color, neonGlow } = appearance;
   const width = Math.max(appearance.borderWidth, neonGlow ? MIN_GLOW_STROKE_WIDTH : 0);
   if (width === 0) {
     const opacity = isGlass ? GLASS_RIM_OPACITY : (FAINT_OPACITY * appearance.opacity) / 100;
-    return { type: 'rect', ...insetArea(card, 0.5), stroke: { color: WHITE, opacity, width: 1 } };
+    return [{ type: 'rect', ...insetArea(card, 0.5), stroke: { color: WHITE, opacity, width: 1 } }];
   }
-  return {
+  const outline: RectCommand = {
     type: 'rect',
     ...insetArea(card, width / 2),
     stroke: { color, opacity: 1, width },
-    ...(neonGlow && { glow: { color, opacity: 1, sigma: card.x / 2 } }),
   };
+  if (!neonGlow) {
+    return [outline];
+  }
+  return GLOW_SIGMA_RATIOS.map(ratio => ({
+    ...outline,
+    glow: { color, opacity: 1, sigma: card.x * ratio },
+  }));
 }
 
 export function drawFrame(
@@ -117,28 +125,7 @@ export function drawFrame(
   if (isGlass && opacity < 1) {
     commands.push({ type: 'rect', ...card, fill: createGlassHighlight(card, 1 - opacity) });
   }
-  const outline = drawOutline(appearance, card, isGlass);
-  // One blurred copy of a thin stroke is too faint to read as a glow.
-  return appearance.neonGlow ? [...commands, outline, outline] : [...commands, outline];
-}
-
-/** Moves text and line art last, so that a renderer can blur all their shadows in one pass. */
-function addTextShadow(commands: DrawCommand[], surface: string): DrawCommand[] {
-  const glow: Glow = {
-    color: isLightColor(surface) ? WHITE : BLACK,
-    opacity: 1,
-    sigma: TEXT_SHADOW_SIGMA,
-  };
-  const background: DrawCommand[] = [];
-  const foreground: DrawCommand[] = [];
-  for (const command of commands) {
-    if (command.type === 'text' || (command.type === 'path' && !command.fill)) {
-      foreground.push({ ...command, glow });
-    } else {
-      background.push(command);
-    }
-  }
-  return [...background, ...foreground];
+  return [...commands, ...drawOutline(appearance, card, isGlass)];
 }
 
 /** Draws `node`, enlarged by `scale`, from the left edge of `area` and centred vertically. */

@@ -12,6 +12,7 @@ import {
   appendOnBaseline,
   createFirstFittingText,
   createTruncatedText,
+  fitFontSize,
   LINE_HEIGHT,
 } from '../layout/textNodes';
 import type { WidgetContext } from '../WidgetContext';
@@ -70,7 +71,12 @@ export function createHeadingText(
   { title, subtitle = '' }: Heading,
   maxWidth: number,
 ): LayoutNode {
-  const fontSize = Math.min(FONTS.heading.fontSize, size.height / LINE_HEIGHT);
+  // A long title shrinks to the caption's size before it is truncated.
+  const widthLimit = Math.max(
+    FONTS.caption.fontSize,
+    fitFontSize(title, FONTS.heading, { width: maxWidth }),
+  );
+  const fontSize = Math.min(widthLimit, size.height / LINE_HEIGHT);
   const titleNode = createTruncatedText(
     title,
     { ...FONTS.heading, fontSize, color: colors.primary },

@@ -1,46 +1,28 @@
 import { EXCHANGE_NAMES } from '@goldwick/market-data';
 import { MARKET_LINK } from '../../config/deepLinks';
+import type { SizeDp } from '../../domain/displayList';
 import { formatPairName } from '../../domain/pairs/formatPairName';
 import { buildDisplayPrice, describePrice, type DisplayPrice } from '../displayPrice';
 import { mergeFreshness } from '../freshness';
-import {
-  createBox,
-  createColumn,
-  createRow,
-  EMPTY_NODE,
-  type LayoutNode,
-} from '../layout/LayoutNode';
-import { truncateText } from '../layout/measureText';
-import { createTimelineNode } from '../layout/timeline';
-import {
-  buildAccessibilityLabels,
-  buildStatusTimeline,
-  type StatusTimeline,
-} from '../updateStatus';
+import type { LayoutNode } from '../layout/LayoutNode';
+import { buildAccessibilityLabels, buildStatusTimeline } from '../updateStatus';
 import type { WidgetContent, WidgetContext } from '../WidgetContext';
 import type { WidgetPrice } from '../WidgetData';
-import { FONTS } from '../widgetTheme';
 import { createCard } from './card';
 import { createCoinColumns } from './coinColumns';
 import type { CoinEntry } from './coinEntry';
 import { createCoinTable } from './coinTable';
-import {
-  createFooter,
-  createStatus,
-  findDepegWarning,
-  STATUS_ICON_SIZE,
-  type FooterCaption,
-} from './footer';
-import { createHeader, createSettingsIcon, getCustomTitle, type Heading } from './header';
+import { createFooter, findDepegWarning } from './footer';
+import { createHeader, getCustomTitle, type Heading } from './header';
 import { buildNoPriceContent } from './placeholders';
+import { createShortPairList } from './shortPairList';
 
-const MIN_HEADER_LAYOUT_HEIGHT = 94;
-const MIN_FOOTER_LAYOUT_HEIGHT = 60;
+/** A custom title keeps the header in less height than the default title does. */
+const MIN_HEADER_LAYOUT_HEIGHTS = { defaultTitle: 100, customTitle: 82 };
 const MIN_ROW_HEIGHT = 17;
+/** Keeps the pairs side by side in one launcher row, which can be 130 dp high. */
+const MIN_TABLE_HEIGHT = 76;
 const MAX_SINGLE_TABLE_ASPECT_RATIO = 5.25;
-const MIN_GUTTER_TIME_LAYOUT_WIDTH = 420;
-const GUTTER_TIME_WIDTH = 48;
-const GUTTER_GAP = 4;
 
 type PairEntry = CoinEntry & {
   value: DisplayPrice | null;
@@ -70,48 +52,15 @@ export function buildPairEntry(
   };
 }
 
-/** The settings icon above the status, which includes the time only in a wide widget. */
-function createGutter(
-  context: WidgetContext,
-  statusTimeline: StatusTimeline,
-  height: number,
-): LayoutNode {
-  const hasTime = statusTimeline.length > 0 && context.size.width >= MIN_GUTTER_TIME_LAYOUT_WIDTH;
-  const width = hasTime ? GUTTER_TIME_WIDTH : STATUS_ICON_SIZE;
-  const settingsIcon = createSettingsIcon(context);
-  const status = createTimelineNode(statusTimeline, updateStatus =>
-    createBox(createStatus(context, updateStatus, width), { width }, 'right'),
+function createListBody(context: WidgetContext, entries: CoinEntry[], size: SizeDp): LayoutNode {
+  const minTableHeight = Math.max(
+    MIN_TABLE_HEIGHT,
+    entries.length * MIN_ROW_HEIGHT,
+    size.width / MAX_SINGLE_TABLE_ASPECT_RATIO,
   );
-  const spacerHeight = Math.max(0, height - GUTTER_GAP - settingsIcon.height - status.height);
-  return createColumn(
-    [settingsIcon, createBox(EMPTY_NODE, { width, height: spacerHeight }), status],
-    0,
-    'right',
-  );
-}
-
-/** Has no header. The title and the status are in the footer, if there is height for one. */
-function createShortLayout(
-  context: WidgetContext,
-  entries: CoinEntry[],
-  statusTimeline: StatusTimeline,
-  caption: FooterCaption,
-): LayoutNode {
-  const { size } = context;
-  const hasFooter = size.height >= MIN_FOOTER_LAYOUT_HEIGHT;
-  const title = truncateText(getCustomTitle(context), FONTS.caption, size.width / 2);
-  const texts = title ? [...caption.texts.map(text => `${title} · ${text}`), title] : caption.texts;
-  const footer = hasFooter
-    ? createFooter(context, statusTimeline, { ...caption, texts })
-    : EMPTY_NODE;
-  const height = size.height - footer.height;
-
-  const gutter = createGutter(context, hasFooter ? [] : statusTimeline, height);
-  const columns = createCoinColumns(context, entries, {
-    width: size.width - gutter.width - GUTTER_GAP,
-    height: hasFooter ? height - GUTTER_GAP : height,
-  });
-  return createColumn([createBox(createRow([columns, gutter], GUTTER_GAP), { height }), footer], 0);
+  return size.height >= minTableHeight
+    ? createCoinTable(context, entries, size)
+    : createCoinColumns(context, entries, size);
 }
 
 /** The content of multiCoin and topVolume: rows when they fit, and otherwise side by side. */
@@ -145,21 +94,15 @@ export function buildPairListContent(
     warning: prices.some(price => price.rate) ? findDepegWarning(context) : undefined,
   };
 
+  const { defaultTitle, customTitle } = MIN_HEADER_LAYOUT_HEIGHTS;
+  const minHeaderLayoutHeight = getCustomTitle(context) === '' ? defaultTitle : customTitle;
   const node =
-    size.height < MIN_HEADER_LAYOUT_HEIGHT
-      ? createShortLayout(context, entries, statusTimeline, caption)
+    size.height < minHeaderLayoutHeight
+      ? createShortPairList(context, { entries, statusTimeline, caption })
       : createCard(context, {
           header: createHeader(context, heading),
           footer: createFooter(context, statusTimeline, caption),
-          createBody(bodySize) {
-            const minTableHeight = Math.max(
-              entries.length * MIN_ROW_HEIGHT,
-              bodySize.width / MAX_SINGLE_TABLE_ASPECT_RATIO,
-            );
-            const createList =
-              bodySize.height >= minTableHeight ? createCoinTable : createCoinColumns;
-            return createList(context, entries, bodySize);
-          },
+          createBody: bodySize => createListBody(context, entries, bodySize),
         });
   const sentences = [heading.title, ...entries.map(entry => entry.spokenText), exchangeName];
   return {

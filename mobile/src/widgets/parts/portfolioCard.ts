@@ -1,4 +1,5 @@
 import { NEW_HOLDING_LINK, PORTFOLIO_LINK } from '../../config/deepLinks';
+import type { SizeDp, TapAction } from '../../domain/displayList';
 import { getFreshness, type Freshness } from '../freshness';
 import {
   createBox,
@@ -14,12 +15,17 @@ import {
   buildStatusTimeline,
   type StatusTimeline,
 } from '../updateStatus';
-import type { SizeDp, TapAction } from '../../domain/displayList';
 import type { WidgetContent, WidgetContext } from '../WidgetContext';
 import type { WidgetPortfolio } from '../WidgetData';
 import { createCard, hasCardHeight } from './card';
 import { createStatus, createStatusIcon, FOOTER_HEIGHT, STATUS_ICON_SIZE } from './footer';
-import { createHeader, createSettingsIcon, HEADER_GAP, type Heading } from './header';
+import {
+  createHeader,
+  createSettingsIcon,
+  getCustomTitle,
+  HEADER_GAP,
+  type Heading,
+} from './header';
 import { buildMessageContent } from './placeholders';
 
 const PRIVACY_ICON_SIZE = 16;
@@ -87,11 +93,12 @@ export function buildPortfolioContent(
 ): WidgetContent {
   const { portfolio, isPrivacyModeOn } = context;
   const { t } = context.localization;
+  const title = context.config.appearance.showName ? heading.title : getCustomTitle(context);
   if (!portfolio || portfolio.holdings.length === 0) {
     const text = t('widget.message.emptyPortfolio');
     return buildMessageContent(
       context,
-      heading,
+      { ...heading, title },
       { icon: 'add', text },
       { kind: 'openLink', url: NEW_HOLDING_LINK, label: text },
     );
@@ -102,7 +109,7 @@ export function buildPortfolioContent(
   const page = buildPage({ ...context, portfolio, freshness });
   const node = hasCardHeight(context)
     ? createCard(context, {
-        header: createHeader(context, { ...heading, subtitle: page.subtitle }),
+        header: createHeader(context, { ...heading, title, subtitle: page.subtitle }),
         footer: createPortfolioFooter(context, statusTimeline, pager?.indicator ?? EMPTY_NODE),
         createBody: page.createBody,
       })

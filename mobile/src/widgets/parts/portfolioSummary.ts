@@ -29,7 +29,7 @@ const MIN_TOTAL_HEIGHT = 20;
 const MIN_INLINE_CURRENCY_WIDTH = 170;
 
 /** A signed amount that follows the change badge. */
-type SummaryAmount = { label: string; text: string; color: keyof WidgetColors };
+type SummaryAmount = { label: string; text: string; color: 'secondary' | 'positive' | 'negative' };
 
 /** Masked before layout, so that privacy mode leaks no amount through a width or a font size. */
 export type PortfolioSummary = {

@@ -13,9 +13,9 @@ import type { UpdateStatus } from '../updateStatus';
 import { FONTS, muteColors } from '../widgetTheme';
 import { BADGE_HEIGHT, createChangeBadge, createCoinLogo } from './badges';
 import { createStatus, STATUS_ICON_SIZE } from './footer';
-import { createHeader, createHeadingText, createSettingsIcon } from './header';
+import { createHeader, createHeadingText, createSettingsIcon, getCustomTitle } from './header';
 import { createInlinePrice } from './priceBlock';
-import type { PairContext } from './singlePair';
+import { getOmittedPairName, type PairContext } from './singlePair';
 
 const GAP = 6;
 const MAX_LOGO_SIZE = 22;
@@ -56,8 +56,9 @@ function createLineContent(
     widthAfterPrice - getOccupiedWidth(change, GAP),
   );
   const values = createRow([priceText, change, status], GAP);
+  const subtitle = getCustomTitle(context) === '' ? heading.subtitle : getOmittedPairName(context);
   return createSplitRow(
-    createHeadingText(context, heading, width - values.width - GAP),
+    createHeadingText(context, { ...heading, subtitle }, width - values.width - GAP),
     values,
     width,
   );

@@ -44,13 +44,17 @@ function buildPairHeading(context: WidgetContext, coin: string, currency: string
     : { coin, title };
 }
 
-/** The caption names what the heading leaves out: the pair under a custom title, or its currency. */
+/** Returns what a heading without the pair leaves out: the pair, or only its currency when the name is hidden. */
+export function getOmittedPairName({ config, price }: PairContext): string {
+  return config.appearance.showName
+    ? formatPairName({ base: price.ticker.base, quote: price.currency })
+    : price.currency;
+}
+
 export function createPairFooter(context: PairContext, note?: string): LayoutNode {
-  const { config, heading, price, statusTimeline } = context;
+  const { heading, price, statusTimeline } = context;
   const exchangeName = EXCHANGE_NAMES[price.ticker.exchange];
-  const pairName = formatPairName({ base: price.ticker.base, quote: price.currency });
-  const omittedName = config.appearance.showName ? pairName : price.currency;
-  const detail = note ?? (heading.subtitle ? undefined : omittedName);
+  const detail = note ?? (heading.subtitle ? undefined : getOmittedPairName(context));
   return createFooter(context, statusTimeline, {
     texts: detail ? [`${exchangeName} · ${detail}`, detail] : [exchangeName],
     warning: price.rate ? findDepegWarning(context) : undefined,

@@ -1,39 +1,39 @@
 import type { SizeDp } from '../../domain/displayList';
 import { createExpiringNode } from '../freshness';
-import { createBox, createSplitRow, type LayoutNode } from '../layout/LayoutNode';
+import { createBox, createRow, createSplitRow, type LayoutNode } from '../layout/LayoutNode';
+import { createCoinLogo } from '../parts/badges';
 import { createCard } from '../parts/card';
-import { createHeading, createSettingsIcon, HEADER_GAP } from '../parts/header';
+import { createHeadingText, createSettingsIcon } from '../parts/header';
 import { createInlinePrice } from '../parts/priceBlock';
 import { createPriceLine } from '../parts/priceStrip';
 import { buildSinglePairContent, createPairFooter, type PairContext } from '../parts/singlePair';
 import type { WidgetContent, WidgetContext } from '../WidgetContext';
-import { buildStandardContent } from './standard';
 
 /** From this height, the settings icon and the time move to the corners that are their tap targets. */
 const MIN_CORNER_LAYOUT_HEIGHT = 62;
-const MAX_SINGLE_LINE_HEIGHT = 130;
 const PRICE_WIDTH_RATIO = 0.62;
-const PRICE_HEIGHT = 26;
+const LINE_HEIGHT = 28;
+const MAX_LOGO_WIDTH_RATIO = 0.1;
+const LOGO_GAP = 8;
 
 function createCompactBody(context: PairContext, { width }: SizeDp): LayoutNode {
   const { price, heading } = context;
-  const priceSize = { width: width * PRICE_WIDTH_RATIO, height: PRICE_HEIGHT };
+  const priceSize = { width: width * PRICE_WIDTH_RATIO, height: LINE_HEIGHT };
   const priceBlock = createExpiringNode(context, price.freshness, colors =>
     createInlinePrice(price, colors, priceSize),
   );
-  return createSplitRow(
-    createHeading(context, heading, width - priceBlock.width - HEADER_GAP),
-    priceBlock,
-    width,
+  const logo = createCoinLogo(
+    price.ticker.base,
+    Math.min(LINE_HEIGHT, width * MAX_LOGO_WIDTH_RATIO),
   );
+  const textWidth = width - logo.width - priceBlock.width - 2 * LOGO_GAP;
+  const leading = createRow([logo, createHeadingText(context, heading, textWidth)], LOGO_GAP);
+  return createSplitRow(leading, priceBlock, width);
 }
 
-/** One line. Resized to two or more launcher rows, it uses the standard layout. */
+/** Logo, pair, price and change on one line. */
 export function buildCompactContent(widgetContext: WidgetContext): WidgetContent {
   const { width, height } = widgetContext.size;
-  if (height > MAX_SINGLE_LINE_HEIGHT) {
-    return buildStandardContent(widgetContext);
-  }
   return buildSinglePairContent(widgetContext, context => ({
     node:
       height < MIN_CORNER_LAYOUT_HEIGHT

@@ -68,7 +68,7 @@ export function buildLargeContent(widgetContext: WidgetContext): WidgetContent {
     const { price, heading, colors } = context;
     const { t } = context.localization;
     const { timeframe } = context.config;
-    const timeframeBadge = createBadge(timeframe, colors.accent, colors);
+    const timeframeBadge = createBadge(t(`charts.timeframe.short.${timeframe}`), 'accent', colors);
     const { currency } = getHistoryConversion(price);
     const note = currency === price.currency ? undefined : t('widget.chartCurrency', { currency });
     return {
@@ -79,7 +79,9 @@ export function buildLargeContent(widgetContext: WidgetContext): WidgetContent {
             createBody: size => createLargeBody(context, size),
           })
         : createLargeStrip(context, timeframeBadge),
-      spokenDetail: t('widget.spoken.chart', { timeframe }),
+      spokenDetail: t('widget.spoken.chart', {
+        timeframe: t(`charts.timeframe.long.${timeframe}`),
+      }),
       bodyAction: {
         kind: 'runCommand',
         command: 'cycleTimeframe',

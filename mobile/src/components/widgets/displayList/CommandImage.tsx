@@ -19,6 +19,12 @@ export default function CommandImage({ command, getPhotoUri }: Props): ReactElem
   if (!uri) {
     return null;
   }
+  const image = (
+    <Image {...bounds} href={{ uri }} opacity={opacity} preserveAspectRatio="xMidYMid slice" />
+  );
+  if (cornerRadius === 0) {
+    return image;
+  }
   return (
     <>
       <Defs>
@@ -26,9 +32,7 @@ export default function CommandImage({ command, getPhotoUri }: Props): ReactElem
           <Rect {...bounds} rx={cornerRadius} />
         </ClipPath>
       </Defs>
-      <G clipPath={`url(#${clipId})`}>
-        <Image {...bounds} href={{ uri }} opacity={opacity} preserveAspectRatio="xMidYMid slice" />
-      </G>
+      <G clipPath={`url(#${clipId})`}>{image}</G>
     </>
   );
 }

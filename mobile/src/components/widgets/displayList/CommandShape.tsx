@@ -59,6 +59,8 @@ export default function CommandShape({ command }: Props): ReactElement {
           {...paintProps}
         />
       )}
+      {/* Android draws an emoji with the alpha of the last stroke. An empty shape resets its Paint. */}
+      {stroke && stroke.opacity < 1 && <Rect width={0} height={0} />}
     </>
   );
 }

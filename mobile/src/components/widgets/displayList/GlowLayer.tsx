@@ -1,13 +1,24 @@
 import type { ReactElement } from 'react';
+import { PixelRatio, Platform } from 'react-native';
 import { Defs, FeGaussianBlur, Filter, G } from 'react-native-svg';
 import type { DrawCommand, Fill, Glow, SizeDp } from '../../../domain/displayList';
 import CommandShape from './CommandShape';
 import CommandText from './CommandText';
 import { useSvgId } from './useSvgId';
 
-type Props = { glow: Glow; commands: DrawCommand[]; size: SizeDp };
+/** RenderScript's sigma is 0.4 times its radius, and react-native-svg passes twice `stdDeviation`. */
+const ANDROID_SIGMA_PER_STD_DEVIATION = 0.8;
 
-export default function GlowLayer({ glow, commands, size }: Props): ReactElement {
+type Props = { glow: Glow; commands: DrawCommand[]; size: SizeDp; scale: number };
+
+/** On Android, react-native-svg reads `stdDeviation` in bitmap pixels, not in user units. */
+function getStdDeviation(sigma: number, scale: number): number {
+  return Platform.OS === 'android'
+    ? (sigma * scale * PixelRatio.get()) / ANDROID_SIGMA_PER_STD_DEVIATION
+    : sigma;
+}
+
+export default function GlowLayer({ glow, commands, size, scale }: Props): ReactElement {
   const filterId = useSvgId();
   const { color, opacity, sigma } = glow;
   const fill: Fill = { kind: 'solid', color, opacity };
@@ -22,7 +33,7 @@ export default function GlowLayer({ glow, commands, size }: Props): ReactElement
           width={size.width}
           height={size.height}
         >
-          <FeGaussianBlur stdDeviation={sigma} />
+          <FeGaussianBlur stdDeviation={getStdDeviation(sigma, scale)} />
         </Filter>
       </Defs>
       <G filter={`url(#${filterId})`}>
