@@ -92,14 +92,19 @@ test('a slider responds to a press above its track', async ({ launcher, page }) 
   await expect(launcher.app.getByText('100%', { exact: true })).toBeVisible();
 });
 
-test('the colour panel sets the background colour', async ({ launcher }) => {
+test('a drag beyond the top left of the colour panel selects white', async ({ launcher, page }) => {
   await launcher.openPage();
   const { app } = launcher;
   await launcher.addWidget('standard');
   await app.getByRole('tab', { name: 'Look' }).click();
   await app.getByRole('button', { name: 'Custom background color' }).click();
+  const panel = app.getByLabel('Saturation and brightness');
+  await panel.hover();
+  const { x, y } = await panel.boundingBox();
 
-  await app.getByLabel('Saturation and brightness').click({ position: { x: 8, y: 8 } });
+  await page.mouse.down();
+  await page.mouse.move(x - 5, y - 5, { steps: 5 });
+  await page.mouse.up();
 
   await expect(app.getByLabel('Hex color')).toHaveValue('#FFFFFF');
 });

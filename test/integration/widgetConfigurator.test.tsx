@@ -140,6 +140,18 @@ describe('editing', () => {
     expect((await saveConfig(app)).baseCurrency).toBe('EUR');
   });
 
+  test('marks the row of a delisted pair', async () => {
+    const app = await startTestApp();
+    const widgetId = await placeConfiguredWidget(app);
+    app.markets.binance.tickers.delete('BTCUSDT');
+
+    await startEditing(app, widgetId);
+
+    expect(screen.getByRole('button', { name: 'Change BTC/USDT' })).toHaveTextContent(
+      /Pair unavailable/,
+    );
+  });
+
   test('explains a missing photo file', async () => {
     const app = await startTestApp();
     const appearance = { photoFileName: 'missing.jpg' };
@@ -252,6 +264,28 @@ describe('the Look tab', () => {
 
     expect(screen.getByText(/Enter 3 or 6 digits/)).toBeOnTheScreen();
     expect((await saveConfig(app)).appearance.bgColor).toBe('#14161B');
+  });
+
+  test('keeps a hue that was chosen while the colour was grey', async () => {
+    const app = await openLookTab();
+    await pressControl('button', 'Custom background color');
+    await enterText('Hex color', '#C8C8C8');
+
+    fireEvent(screen.getByLabelText('Hue'), 'valueChange', 240);
+    fireEvent(screen.getByLabelText('Saturation and brightness'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increaseSaturation' },
+    });
+
+    expect((await saveConfig(app)).appearance.bgColor).toBe('#B4B4C8');
+  });
+
+  test('gives a clear widget a light colour for dark text', async () => {
+    const app = await openLookTab();
+    await pressControl('radio', 'Clear');
+
+    await pressControl('switch', /Dark text/);
+
+    expect((await saveConfig(app)).appearance).toMatchObject({ bgColor: '#FAFAF7', opacity: 0 });
   });
 
   test('crops the photo to the ratio of the widget', async () => {

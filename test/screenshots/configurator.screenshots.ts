@@ -24,12 +24,17 @@ test('configurator tabs', async ({ preview, page }) => {
   await saveScreenshot(page, 'configurator-look');
   await clickControl(page, 'radio', 'Plum');
   await clickControl(page, 'button', 'Custom background color');
+  await page.getByRole('slider', { name: 'Hue' }).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'configurator-picker');
   await page.getByLabel('Hex color').fill('#12xz');
   await page.getByRole('radio', { name: 'Plum' }).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'configurator-color');
   await clickControl(page, 'radio', 'Photo');
   await clickControl(page, 'button', 'Preview on a light wallpaper');
   await saveScreenshot(page, 'configurator-photo');
+  await clickControl(page, 'radio', 'Clear');
+  await page.getByRole('switch', { name: 'Dark text' }).click();
+  await saveScreenshot(page, 'configurator-clear');
   await page.getByLabel('Custom title').fill('My very long-term savings plan');
   await page.getByRole('button', { name: 'Reset look' }).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'configurator-title');

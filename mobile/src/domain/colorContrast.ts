@@ -3,36 +3,45 @@ const MIN_TEXT_CONTRAST = 4.5;
 export const WHITE = '#FFFFFF';
 export const BLACK = '#000000';
 
-const CHANNEL_OFFSETS = [1, 3, 5];
+const CHANNEL_INDICES = [0, 1, 2] as const;
 const ADJUSTMENT_STEP_COUNT = 12;
 /** The luminance at which black and white have the same contrast, 4.58:1. */
 const MIDPOINT_LUMINANCE = Math.sqrt(1.05 * 0.05) - 0.05;
 
-function parseChannel(color: string, offset: number): number {
-  return parseInt(color.slice(offset, offset + 2), 16);
+/** Returns values from 0 to 255. All colours in this module are `#RRGGBB`. */
+export function parseColorChannels(color: string): [red: number, green: number, blue: number] {
+  const value = parseInt(color.slice(1), 16);
+  return [Math.floor(value / 0x10000), Math.floor(value / 0x100) % 0x100, value % 0x100];
 }
 
-function linearizeChannel(color: string, offset: number): number {
-  const value = parseChannel(color, offset) / 255;
+export function formatHexColor(channels: number[]): string {
+  const digits = channels.map(channel => Math.round(channel).toString(16).padStart(2, '0'));
+  return `#${digits.join('').toUpperCase()}`;
+}
+
+function linearizeChannel(channel: number): number {
+  const value = channel / 255;
   return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
 }
 
 function getLuminance(color: string): number {
+  const [red, green, blue] = parseColorChannels(color);
   return (
-    0.2126 * linearizeChannel(color, 1) +
-    0.7152 * linearizeChannel(color, 3) +
-    0.0722 * linearizeChannel(color, 5)
+    0.2126 * linearizeChannel(red) +
+    0.7152 * linearizeChannel(green) +
+    0.0722 * linearizeChannel(blue)
   );
 }
 
-/** Returns `overlay` drawn at `opacity` over `base`. All colours in this module are `#RRGGBB`. */
+/** Returns `overlay` drawn at `opacity` over `base`. */
 export function blendColors(base: string, overlay: string, opacity: number): string {
-  const channels = CHANNEL_OFFSETS.map(offset => {
-    const value =
-      parseChannel(base, offset) * (1 - opacity) + parseChannel(overlay, offset) * opacity;
-    return Math.round(value).toString(16).padStart(2, '0');
-  });
-  return `#${channels.join('').toUpperCase()}`;
+  const baseChannels = parseColorChannels(base);
+  const overlayChannels = parseColorChannels(overlay);
+  return formatHexColor(
+    CHANNEL_INDICES.map(
+      index => baseChannels[index] * (1 - opacity) + overlayChannels[index] * opacity,
+    ),
+  );
 }
 
 export function getContrastRatio(first: string, second: string): number {

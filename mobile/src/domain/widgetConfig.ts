@@ -17,6 +17,7 @@ export type WidgetStyle = z.infer<typeof widgetStyleSchema>;
 
 export const MIN_MULTI_COIN_PAIR_COUNT = 2;
 export const MAX_MULTI_COIN_PAIR_COUNT = 6;
+export const OPAQUE_PERCENT = 100;
 export const MAX_BORDER_WIDTH = 8;
 export const MAX_CORNER_RADIUS = 32;
 export const MAX_TITLE_CODE_POINTS = 24;
@@ -25,8 +26,7 @@ const hexColorSchema = z.string().regex(/^#[0-9A-F]{6}$/);
 
 export const widgetAppearanceSchema = z.object({
   bgColor: hexColorSchema,
-  /** Percent: 100 is an opaque background. */
-  opacity: z.number().int().min(0).max(100),
+  opacity: z.number().int().min(0).max(OPAQUE_PERCENT),
   photoFileName: z.string().nullable(),
   borderColor: hexColorSchema,
   borderWidth: z.number().int().min(0).max(MAX_BORDER_WIDTH),

@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     height: 28,
     width: 28,
   },
-  customFields: { gap: space.x3, paddingBottom: space.x2, paddingHorizontal: space.x3 },
+  customFields: { paddingBottom: space.x2, paddingHorizontal: space.x3 },
   swatches: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: space.x1 },
   swatch: {
     alignItems: 'center',

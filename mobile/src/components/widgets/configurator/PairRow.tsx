@@ -1,5 +1,6 @@
 import type { PairRef } from '@goldwick/market-data';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +9,7 @@ import { formatPairName } from '../../../domain/pairs/formatPairName';
 import { sizes, space } from '../../../theme';
 import FocusPressable from '../../common/FocusPressable';
 import ThemedIcon from '../../common/ThemedIcon';
+import { usePriceState } from '../../hooks/usePriceState';
 import PairLabel from '../../prices/PairLabel';
 
 type Props = {
@@ -19,14 +21,18 @@ type Props = {
 
 export default function PairRow({ pair, onPress, children }: Props): ReactElement {
   const { t } = useTranslation();
+  const { isUnavailable } = usePriceState(pair);
+  const notice = isUnavailable ? t('common.pairUnavailable') : undefined;
   return (
     <View style={styles.row}>
       <FocusPressable
         aria-label={t('configurator.data.changePair', { pair: formatPairName(pair) })}
+        accessibilityHint={notice}
         onPress={onPress}
         style={[styles.row, styles.pair]}
       >
-        <PairLabel pair={pair} subtitle={findCoinName(pair.base)} />
+        <PairLabel pair={pair} subtitle={notice ?? findCoinName(pair.base)} />
+        {isUnavailable && <ThemedIcon icon={TriangleAlert} color="statusWarning" />}
         {!children && <ThemedIcon icon={ChevronRight} color="textTertiary" />}
       </FocusPressable>
       {children}

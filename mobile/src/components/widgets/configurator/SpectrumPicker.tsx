@@ -1,58 +1,48 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import ColorPicker, {
-  HueSlider,
-  Panel1,
-  type ColorFormatsObject,
-  type ColorPickerRef,
-} from 'reanimated-color-picker';
-import { parseHexColor } from '../../../domain/widgets/parseHexColor';
-import { radii, space } from '../../../theme';
+import { StyleSheet, View } from 'react-native';
+import {
+  convertHexToHsv,
+  convertHsvToHex,
+  getHueColor,
+  MAX_HUE,
+  type HsvColor,
+} from '../../../domain/widgets/hsvColor';
+import IntegerSlider from './IntegerSlider';
+import SaturationPanel from './SaturationPanel';
+
+const HUE_TRACK_COLORS = [0, 60, 120, 180, 240, 300, MAX_HUE].map(getHueColor);
 
 type Props = { color: string; onChange: (color: string) => void };
 
 export default function SpectrumPicker({ color, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const pickerRef = useRef<ColorPickerRef>(null);
-  const [initialColor] = useState(color);
-  const [pickerColor, setPickerColor] = useState(color);
+  // `color` alone would lose the hue of a grey, and its rounding would move the thumbs.
+  const [pickedHsv, setPickedHsv] = useState<HsvColor | null>(null);
+  const hsv =
+    pickedHsv && convertHsvToHex(pickedHsv) === color ? pickedHsv : convertHexToHsv(color);
 
-  // The picker's own changes are not sent back: they arrive late, and would move a dragged thumb.
-  useEffect(() => {
-    if (color !== pickerColor) {
-      pickerRef.current?.setColor(color);
-      setPickerColor(color);
-    }
-  }, [color, pickerColor]);
-
-  function handleChange({ hex }: ColorFormatsObject): void {
-    const newColor = parseHexColor(hex);
-    if (newColor) {
-      setPickerColor(newColor);
-      onChange(newColor);
-    }
+  function handleChange(newHsv: HsvColor): void {
+    setPickedHsv(newHsv);
+    onChange(convertHsvToHex(newHsv));
   }
 
   return (
-    <ColorPicker
-      ref={pickerRef}
-      value={initialColor}
-      onChangeJS={handleChange}
-      boundedThumb
-      thumbSize={space.x8}
-      sliderThickness={space.x8}
-      colorAnnouncementFormat="hex"
-      style={styles.picker}
-    >
-      <Panel1 accessibilityLabel={t('configurator.color.shade')} style={styles.panel} />
-      <HueSlider accessibilityLabel={t('configurator.color.hue')} style={styles.hueSlider} />
-    </ColorPicker>
+    <View>
+      <SaturationPanel hsv={hsv} onChange={handleChange} />
+      <View style={styles.hueRow}>
+        <IntegerSlider
+          label={t('configurator.color.hue')}
+          value={Math.round(hsv.hue)}
+          maxValue={MAX_HUE}
+          trackColors={HUE_TRACK_COLORS}
+          onChange={hue => handleChange({ ...hsv, hue })}
+        />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  picker: { gap: space.x3 },
-  panel: { borderRadius: radii.card, height: 132 },
-  hueSlider: { borderRadius: space.x4 },
+  hueRow: { flexDirection: 'row' },
 });

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import type { WidgetAppearance } from '../../../domain/widgetConfig';
 import type { PlacedWidget } from '../../../platform/WidgetHost';
 import { selectDisplayedConfig } from '../../../store/widgets/selectors';
 import { recordDraftClosed, recordDraftOpened } from '../../../store/widgets/widgetSessionSlice';
@@ -11,7 +12,6 @@ import {
   widgetDraftSchema,
   type WidgetDraft,
 } from '../../../widgets/widgetDrafts';
-import type { WidgetAppearance } from '../../../domain/widgetConfig';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 
 export type DraftEditor = {
