@@ -1,12 +1,26 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { refreshScreens } from '../mobile/src/screens/refresh/routes';
-import { settingsScreens } from '../mobile/src/screens/settings/routes';
-import { advanceTime, renderWithProviders } from './renderApp';
+import BackgroundHealth from '../mobile/src/screens/refresh/BackgroundHealthScreen';
+import RefreshSettings from '../mobile/src/screens/refresh/RefreshSettingsScreen';
+import About from '../mobile/src/screens/settings/AboutScreen';
+import BubbleSettings from '../mobile/src/screens/settings/BubbleSettingsScreen';
+import Licenses from '../mobile/src/screens/settings/LicensesScreen';
+import More from '../mobile/src/screens/settings/MoreScreen';
+import RemoveAds from '../mobile/src/screens/settings/RemoveAdsScreen';
+import Backup from '../mobile/src/screens/backup/BackupScreen';
+import { advanceTime } from './renderApp';
+import { renderStackScreen } from './renderStackScreen';
 import type { TestApp } from './TestApp';
 
-const Stack = createNativeStackNavigator();
+const SETTINGS_SCREENS = {
+  BackgroundHealth,
+  RefreshSettings,
+  About,
+  BubbleSettings,
+  Licenses,
+  More,
+  RemoveAds,
+  Backup,
+};
 
 /** Presses a control and runs the work that it starts. */
 export async function pressControl(role: string, name: string | RegExp) {
@@ -16,14 +30,5 @@ export async function pressControl(role: string, name: string | RegExp) {
 
 /** Renders `routeName` without the other tabs, which would dominate a test's duration. */
 export function renderSettingsScreen(app: TestApp, routeName: string) {
-  return renderWithProviders(
-    app,
-    <NavigationContainer>
-      <Stack.Navigator initialRouteName={routeName} screenOptions={{ headerShown: false }}>
-        {Object.entries({ ...refreshScreens, ...settingsScreens }).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
-        ))}
-      </Stack.Navigator>
-    </NavigationContainer>,
-  );
+  return renderStackScreen(app, SETTINGS_SCREENS, routeName);
 }

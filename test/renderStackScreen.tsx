@@ -1,18 +1,12 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { AreaScreens } from '../mobile/src/config/routes';
 import { renderWithProviders } from './renderApp';
 import type { TestApp } from './TestApp';
 
 const Stack = createNativeStackNavigator();
 
 /** Renders the route `name` in a navigator that has only `screens`. */
-export function renderStackScreen(
-  app: TestApp,
-  screens: AreaScreens,
-  name: string,
-  params?: object,
-) {
+export function renderStackScreen(app: TestApp, screens, name: string, params?: object) {
   return renderWithProviders(
     app,
     <NavigationContainer initialState={{ routes: [{ name, params }] }}>

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { calculatorScreens } from '../../mobile/src/screens/calculator/routes';
+import CalculatorScreen from '../../mobile/src/screens/calculator/CalculatorScreen';
 import { setAssetSelection } from '../../mobile/src/store/calculator/calculatorSlice';
 import { advanceTime } from '../renderApp';
 import { renderStackScreen } from '../renderStackScreen';
@@ -22,7 +22,7 @@ function serveFxRates(rates) {
 
 function renderCalculator(fromAsset = 'ETH', toAsset = 'EUR') {
   app.store.dispatch(setAssetSelection({ from: { asset: fromAsset }, to: { asset: toAsset } }));
-  return renderStackScreen(app, calculatorScreens, 'Calculator');
+  return renderStackScreen(app, { Calculator: CalculatorScreen }, 'Calculator');
 }
 
 async function pressControl(name, role = 'button') {

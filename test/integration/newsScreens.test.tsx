@@ -2,12 +2,15 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
 import { Image, RefreshControl, View } from 'react-native';
 import ThumbnailFallback from '../../mobile/src/components/news/ThumbnailFallback';
-import { newsScreens } from '../../mobile/src/screens/news/routes';
+import ArticleScreen from '../../mobile/src/screens/news/ArticleScreen';
+import NewsScreen from '../../mobile/src/screens/news/NewsScreen';
 import { selectLocalization } from '../../mobile/src/store/core/selectors';
 import { buildNewsFeed } from '../fixtures/news';
 import { advanceTime } from '../renderApp';
 import { renderStackScreen } from '../renderStackScreen';
 import { startTestApp } from '../TestApp';
+
+const newsScreens = { News: NewsScreen, Article: ArticleScreen };
 
 jest.useFakeTimers();
 

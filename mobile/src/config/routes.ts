@@ -5,7 +5,6 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
 
 export type TabRoutes = {
   Market: undefined;
@@ -48,8 +47,3 @@ export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
   BottomTabScreenProps<TabRoutes, Name>,
   NativeStackScreenProps<StackRoutes>
 >;
-
-/** The screens that one area contributes to the navigators. */
-export type AreaScreens = { [Name in keyof TabRoutes]?: ComponentType<TabScreenProps<Name>> } & {
-  [Name in keyof StackRoutes]?: ComponentType<StackScreenProps<Name>>;
-};

@@ -1,43 +1,49 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import type { StackRoutes } from '../config/routes';
+import AlertFormScreen from '../screens/alerts/AlertFormScreen';
+import BackupScreen from '../screens/backup/BackupScreen';
+import CalculatorScreen from '../screens/calculator/CalculatorScreen';
+import ListingsScreen from '../screens/listings/ListingsScreen';
+import WatchlistEditorScreen from '../screens/market/WatchlistEditorScreen';
+import ArticleScreen from '../screens/news/ArticleScreen';
+import NewsScreen from '../screens/news/NewsScreen';
+import HoldingFormScreen from '../screens/portfolio/HoldingFormScreen';
+import BackgroundHealthScreen from '../screens/refresh/BackgroundHealthScreen';
+import RefreshSettingsScreen from '../screens/refresh/RefreshSettingsScreen';
+import AboutScreen from '../screens/settings/AboutScreen';
+import BubbleSettingsScreen from '../screens/settings/BubbleSettingsScreen';
+import LicensesScreen from '../screens/settings/LicensesScreen';
+import RemoveAdsScreen from '../screens/settings/RemoveAdsScreen';
+import WidgetEditorScreen from '../screens/widgets/WidgetEditorScreen';
+import WidgetsScreen from '../screens/widgets/WidgetsScreen';
 import { renderWithScreenFocus } from './ScreenFocusProvider';
-import { SCREENS } from './screens';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+/** With Metro's inline requires, `getComponent` loads a screen's modules when it first opens. */
 export default function StackNavigator(): ReactElement {
   return (
     <Stack.Navigator screenLayout={renderWithScreenFocus} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      {SCREENS.WatchlistEditor && (
-        <Stack.Screen name="WatchlistEditor" component={SCREENS.WatchlistEditor} />
-      )}
-      {SCREENS.RefreshSettings && (
-        <Stack.Screen name="RefreshSettings" component={SCREENS.RefreshSettings} />
-      )}
-      {SCREENS.BackgroundHealth && (
-        <Stack.Screen name="BackgroundHealth" component={SCREENS.BackgroundHealth} />
-      )}
-      {SCREENS.Widgets && <Stack.Screen name="Widgets" component={SCREENS.Widgets} />}
-      {SCREENS.Listings && <Stack.Screen name="Listings" component={SCREENS.Listings} />}
-      {SCREENS.Calculator && <Stack.Screen name="Calculator" component={SCREENS.Calculator} />}
-      {SCREENS.News && <Stack.Screen name="News" component={SCREENS.News} />}
-      {SCREENS.Article && <Stack.Screen name="Article" component={SCREENS.Article} />}
-      {SCREENS.BubbleSettings && (
-        <Stack.Screen name="BubbleSettings" component={SCREENS.BubbleSettings} />
-      )}
-      {SCREENS.RemoveAds && <Stack.Screen name="RemoveAds" component={SCREENS.RemoveAds} />}
-      {SCREENS.Backup && <Stack.Screen name="Backup" component={SCREENS.Backup} />}
-      {SCREENS.About && <Stack.Screen name="About" component={SCREENS.About} />}
-      {SCREENS.Licenses && <Stack.Screen name="Licenses" component={SCREENS.Licenses} />}
+      <Stack.Screen name="WatchlistEditor" getComponent={() => WatchlistEditorScreen} />
+      <Stack.Screen name="RefreshSettings" getComponent={() => RefreshSettingsScreen} />
+      <Stack.Screen name="BackgroundHealth" getComponent={() => BackgroundHealthScreen} />
+      <Stack.Screen name="Widgets" getComponent={() => WidgetsScreen} />
+      <Stack.Screen name="Listings" getComponent={() => ListingsScreen} />
+      <Stack.Screen name="Calculator" getComponent={() => CalculatorScreen} />
+      <Stack.Screen name="News" getComponent={() => NewsScreen} />
+      <Stack.Screen name="Article" getComponent={() => ArticleScreen} />
+      <Stack.Screen name="BubbleSettings" getComponent={() => BubbleSettingsScreen} />
+      <Stack.Screen name="RemoveAds" getComponent={() => RemoveAdsScreen} />
+      <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+      <Stack.Screen name="About" getComponent={() => AboutScreen} />
+      <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
-        {SCREENS.AlertForm && <Stack.Screen name="AlertForm" component={SCREENS.AlertForm} />}
-        {SCREENS.HoldingForm && <Stack.Screen name="HoldingForm" component={SCREENS.HoldingForm} />}
-        {SCREENS.WidgetEditor && (
-          <Stack.Screen name="WidgetEditor" component={SCREENS.WidgetEditor} />
-        )}
+        <Stack.Screen name="AlertForm" getComponent={() => AlertFormScreen} />
+        <Stack.Screen name="HoldingForm" getComponent={() => HoldingFormScreen} />
+        <Stack.Screen name="WidgetEditor" getComponent={() => WidgetEditorScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -4,8 +4,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { TabBarEdgeContext } from '../components/common/TabBarEdgeContext';
 import { useIsWideLayout } from '../components/hooks/useIsWideLayout';
 import type { TabRoutes } from '../config/routes';
+import AlertsScreen from '../screens/alerts/AlertsScreen';
+import ChartsScreen from '../screens/charts/ChartsScreen';
+import MarketScreen from '../screens/market/MarketScreen';
+import PortfolioScreen from '../screens/portfolio/PortfolioScreen';
+import MoreScreen from '../screens/settings/MoreScreen';
 import { renderWithScreenFocus } from './ScreenFocusProvider';
-import { SCREENS } from './screens';
 import TabBar from './TabBar';
 import { useTabBarEdge } from './useTabBarEdge';
 
@@ -31,11 +35,11 @@ export default function TabNavigator(): ReactElement {
       screenLayout={renderTabScreen}
       screenOptions={{ headerShown: false, tabBarPosition }}
     >
-      {SCREENS.Market && <Tab.Screen name="Market" component={SCREENS.Market} />}
-      {SCREENS.Charts && <Tab.Screen name="Charts" component={SCREENS.Charts} />}
-      {SCREENS.Portfolio && <Tab.Screen name="Portfolio" component={SCREENS.Portfolio} />}
-      {SCREENS.Alerts && <Tab.Screen name="Alerts" component={SCREENS.Alerts} />}
-      {SCREENS.More && <Tab.Screen name="More" component={SCREENS.More} />}
+      <Tab.Screen name="Market" getComponent={() => MarketScreen} />
+      <Tab.Screen name="Charts" getComponent={() => ChartsScreen} />
+      <Tab.Screen name="Portfolio" getComponent={() => PortfolioScreen} />
+      <Tab.Screen name="Alerts" getComponent={() => AlertsScreen} />
+      <Tab.Screen name="More" getComponent={() => MoreScreen} />
     </Tab.Navigator>
   );
 }
