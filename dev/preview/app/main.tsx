@@ -25,6 +25,7 @@ function connectToHost(): PreviewHost {
 }
 
 async function startAppProcess(host: PreviewHost): Promise<void> {
+  await host.clockSynchronization;
   const { device } = host;
   const runtime = new AppRuntime({
     ...getDeviceServices(device),

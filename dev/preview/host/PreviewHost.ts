@@ -22,6 +22,8 @@ export class PreviewHost {
   /** What the share sheet received. A file's `url` is a data URL. */
   sharedItems: SharedItem[] = [];
   clockOffsetMs = 0;
+  /** Resolves once the exchanges and the backend have this tab's clock. */
+  clockSynchronization = Promise.resolve();
   needsSampleData = false;
   /** Incremented to replace the app's process. */
   processId = 1;

@@ -36,7 +36,7 @@ export function startPreviewHost(): PreviewHost {
   addEventListener('pagehide', () => saveDeviceSnapshot(host));
 
   installClockOffset(() => host.clockOffsetMs);
-  void host.advanceClock(0);
+  host.clockSynchronization = host.advanceClock(0);
   setInterval(() => host.appProcess && host.device.runDueWork(), SCHEDULER_TICK_MS);
   window.goldwick = host;
   return host;
