@@ -41,13 +41,18 @@ test.each([
 });
 
 test('ranks an exact base above pairs that only contain the query', () => {
-  expect(searchPairNames('btc')).toEqual(['BTC/USDT', 'BTC/EUR', 'ETH/BTC', 'WBTC/USDT']);
+  expect(searchPairNames('btc')).toEqual(['BTC/USDT', 'BTC/EUR', 'WBTC/USDT', 'ETH/BTC']);
 });
 
 test('finds a symbol that is not ASCII', () => {
   expect(searchPairNames('币安')).toEqual(['币安人生/USDT']);
 });
 
-test('lists popular coins first for an empty query', () => {
-  expect(searchPairNames('').slice(0, 4)).toEqual(['ETH/BTC', 'BTC/USDT', 'BTC/EUR', 'AAVE/USDT']);
+test('lists the preferred quote first for an empty query, popular coins ahead of the others', () => {
+  expect(searchPairNames('').slice(0, 4)).toEqual([
+    'BTC/USDT',
+    'AAVE/USDT',
+    'BCH/USDT',
+    'WBTC/USDT',
+  ]);
 });
