@@ -6,9 +6,10 @@ test('acceptance 7: Market shows cached values with the stale banner in airplane
   simulator,
 }) => {
   const { app } = launcher;
+  const btcRow = app.getByRole('button', { name: 'BTC /USDT Binance 69,412.50' });
   simulator.setPrice('BTC', 69_412.5);
   await launcher.openPage();
-  await app.getByText('69,412.50').waitFor();
+  await btcRow.waitFor();
   await app.getByLabel(/Fear and greed index: \d+/).waitFor();
   await app.getByText(/\d+% up/).waitFor();
   await launcher.clickControl('Close app');
@@ -18,7 +19,7 @@ test('acceptance 7: Market shows cached values with the stale banner in airplane
   await launcher.clickControl('Open app');
 
   await expect(app.getByText(/Binance prices stale since .*\d\d:\d\d/)).toBeVisible();
-  await expect(app.getByText('69,412.50')).toBeVisible();
+  await expect(btcRow).toBeVisible();
   await expect(app.getByLabel(/Fear and greed index: \d+/)).toContainText('Stale since');
   await expect(app.getByRole('button', { name: /24h volume/ })).toContainText(/% up.*Stale since/);
 });

@@ -5,6 +5,7 @@ import type { NotificationChannel } from '../../platform/Notifier';
 import { useServices } from '../../platform/ServicesContext';
 import { selectIsChannelBlocked } from '../../store/core/selectors';
 import { useAppSelector } from '../hooks/storeHooks';
+import { useOpenExternalPage } from '../hooks/useOpenExternalPage';
 import NoticeBanner from './NoticeBanner';
 
 type Props = { channels: NotificationChannel[] };
@@ -13,6 +14,7 @@ type Props = { channels: NotificationChannel[] };
 export default function NotificationsOffBanner({ channels }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { notifier } = useServices();
+  const openExternalPage = useOpenExternalPage();
   const isPermitted = useAppSelector(state => state.session.notificationStatus?.isPermitted);
   const blockedChannel = useAppSelector(state =>
     channels.find(channel => selectIsChannelBlocked(state, channel)),
@@ -26,7 +28,8 @@ export default function NotificationsOffBanner({ channels }: Props): ReactElemen
       message={t('common.notificationsOff.message')}
       action={{
         label: t('common.notificationsOff.action'),
-        onPress: () => notifier.openSettings(isPermitted ? blockedChannel : undefined),
+        onPress: () =>
+          openExternalPage(() => notifier.openSettings(isPermitted ? blockedChannel : undefined)),
       }}
     />
   );

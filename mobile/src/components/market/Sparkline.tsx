@@ -5,21 +5,20 @@ import { createPriceScale } from '../../domain/chart/priceScale';
 import { buildLinePath, createPointScale } from '../../domain/chart/seriesPaths';
 import { palette, type ColorToken } from '../../theme';
 
-const WIDTH = 46;
 const HEIGHT = 26;
 const INSET = 2;
 
-type Props = { prices: number[]; color: ColorToken };
+type Props = { prices: number[]; width: number; color: ColorToken };
 
-export default function Sparkline({ prices, color }: Props): ReactElement {
+export default function Sparkline({ prices, width, color }: Props): ReactElement {
   const { getY } = createPriceScale({
     range: findValueRange(prices),
     top: INSET,
     bottom: HEIGHT - INSET,
   });
-  const getX = createPointScale(prices.length, INSET, WIDTH - INSET);
+  const getX = createPointScale(prices.length, INSET, width - 2 * INSET);
   return (
-    <Svg width={WIDTH} height={HEIGHT}>
+    <Svg width={width} height={HEIGHT}>
       <Path
         d={buildLinePath(prices, { getX, getY })}
         fill="none"

@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexGrow: 1,
     flexShrink: 1,
-    gap: space.x2,
+    gap: space.x1,
     minHeight: sizes.row,
     paddingHorizontal: space.x3,
   },

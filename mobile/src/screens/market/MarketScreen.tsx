@@ -22,11 +22,13 @@ import WatchlistBanner from '../../components/market/WatchlistBanner';
 import WatchlistRow from '../../components/market/WatchlistRow';
 import { ensureFirstRunDefaults } from '../../tasks/core/firstRun';
 import { runIsolated } from '../../tasks/core/runIsolated';
+import { refreshListings } from '../../tasks/listings/listingCommands';
 import { refreshMarketSummary, refreshSentiment } from '../../tasks/market/refreshDashboard';
 import { refreshSparklines } from '../../tasks/market/refreshSparklines';
 import { space } from '../../theme';
 
-const TWO_COLUMN_MIN_WIDTH = 780;
+/** Two columns beside the side rail, each wide enough for a row with a sparkline. */
+const TWO_COLUMN_MIN_WIDTH = 840;
 
 export default function MarketScreen(): ReactElement {
   const dispatch = useAppDispatch();
@@ -50,6 +52,7 @@ export default function MarketScreen(): ReactElement {
         refreshPrices,
         refreshSparklines(pairs),
         refreshSentiment(),
+        refreshListings(),
         refreshMarketSummary(exchange, { isManual: true }),
         ensureFirstRunDefaults(),
       ]),
