@@ -92,11 +92,8 @@ class ChartPage {
     return (await this.tooltip.innerText()).split('\n')[0];
   }
 
-  /** Reads the first body of the path `M<left> <top>L<right> ...`. */
   async readCandleWidth() {
-    const path = await this.page.getByTestId('rising-candles').getAttribute('d');
-    const [left, , right] = path.match(/-?[\d.]+/g).map(Number);
-    return right - left;
+    return Number(await this.page.getByTestId('rising-candles').getAttribute('stroke-width'));
   }
 
   readTimeLabels() {

@@ -1,5 +1,5 @@
 import type { PairRef, Timeframe } from '@goldwick/market-data';
-import { useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatPairName } from '../../domain/pairs/formatPairName';
@@ -8,23 +8,13 @@ import { CHART_COMMAND_NAMES, type ChartCommands } from './chartCommands';
 type Props = { pair: PairRef; timeframe: Timeframe; commands: ChartCommands };
 
 /** Names the chart for TalkBack, and offers `commands` in its actions menu. */
-export default function ChartAccessibilityTarget({
-  pair,
-  timeframe,
-  commands,
-}: Props): ReactElement {
+function ChartAccessibilityTarget({ pair, timeframe, commands }: Props): ReactElement {
   const { t } = useTranslation();
-  // This component renders on every pan step, so the texts are translated once.
-  const { label, actions } = useMemo(
-    () => ({
-      label: t('charts.chartLabel', {
-        pair: formatPairName(pair),
-        timeframe: t(`charts.timeframe.long.${timeframe}`),
-      }),
-      actions: CHART_COMMAND_NAMES.map(name => ({ name, label: t(`charts.control.${name}`) })),
-    }),
-    [pair, t, timeframe],
-  );
+  const label = t('charts.chartLabel', {
+    pair: formatPairName(pair),
+    timeframe: t(`charts.timeframe.long.${timeframe}`),
+  });
+  const actions = CHART_COMMAND_NAMES.map(name => ({ name, label: t(`charts.control.${name}`) }));
   return (
     <View
       accessible
@@ -41,3 +31,5 @@ export default function ChartAccessibilityTarget({
     />
   );
 }
+
+export default memo(ChartAccessibilityTarget);

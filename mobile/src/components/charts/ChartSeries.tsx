@@ -28,14 +28,21 @@ function VolumeBars({ layout: { candles, getX, getVolumeY, viewport } }: Props):
 }
 
 function Candlesticks({ layout: { candles, getX, priceScale, viewport } }: Props): ReactElement {
-  const { rising, falling } = buildCandlePaths(candles, { getX, getY: priceScale.getY });
-  const wickWidth = Math.min(MAX_WICK_WIDTH, getBodyWidth(viewport.candleSpacing) / 2);
+  const { rising, falling } = buildCandlePaths(candles, { getX, getY: priceScale.getY }, 'segment');
+  const bodyWidth = getBodyWidth(viewport.candleSpacing);
+  const wickWidth = Math.min(MAX_WICK_WIDTH, bodyWidth / 2);
   return (
     <>
       <Path d={rising.wicks} fill="none" stroke={palette.positive} strokeWidth={wickWidth} />
       <Path d={falling.wicks} fill="none" stroke={palette.negative} strokeWidth={wickWidth} />
-      <Path testID="rising-candles" d={rising.bodies} fill={palette.positive} />
-      <Path d={falling.bodies} fill={palette.negative} />
+      <Path
+        testID="rising-candles"
+        d={rising.bodies}
+        fill="none"
+        stroke={palette.positive}
+        strokeWidth={bodyWidth}
+      />
+      <Path d={falling.bodies} fill="none" stroke={palette.negative} strokeWidth={bodyWidth} />
     </>
   );
 }

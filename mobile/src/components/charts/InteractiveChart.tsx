@@ -1,21 +1,18 @@
 import type { PairRef, Timeframe } from '@goldwick/market-data';
-import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import { useEffect, useImperativeHandle, useMemo, type ReactElement, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CandleSeries } from '../../domain/chart/candleSeries';
 import { buildChartLayout } from '../../domain/chart/chartLayout';
 import type { ChartOptions } from '../../domain/chart/chartSettings';
 import { getPositionX } from '../../domain/chart/viewport';
 import { useServices } from '../../platform/ServicesContext';
-import { sizes, space } from '../../theme';
-import CircleButton from '../common/CircleButton';
 import ChartAccessibilityTarget from './ChartAccessibilityTarget';
 import { createChartCommands } from './chartCommands';
 import ChartPlot from './ChartPlot';
 import CrosshairOverlay from './CrosshairOverlay';
 import GestureSurface from './GestureSurface';
 import HistoryNotice from './HistoryNotice';
+import LatestButton from './LatestButton';
 import MovingAverageLegend from './MovingAverageLegend';
 import RemoteControls from './RemoteControls';
 import type { VisibleRange } from './StaticChart';
@@ -51,7 +48,6 @@ export default function InteractiveChart({
   onLoadOlder,
   ref,
 }: InteractiveChartProps): ReactElement {
-  const { t } = useTranslation();
   const { isTv } = useServices().device;
   const { priceDecimals } = pair;
   const { candles, originIndex, historyStatus } = series;
@@ -60,8 +56,11 @@ export default function InteractiveChart({
     priceDecimals,
     TIME_AXIS_HEIGHT,
   );
-  const chartViewport = useChartViewport(series, plotWidth, initialCandleSpacing);
-  const { viewport, liveViewport, bounds } = chartViewport;
+  const { viewport, liveViewport, bounds, animateViewport } = useChartViewport(
+    series,
+    plotWidth,
+    initialCandleSpacing,
+  );
 
   const layout = useMemo(
     () =>
@@ -79,7 +78,10 @@ export default function InteractiveChart({
   );
 
   const { crosshair, setCrosshair, handlePointerChange } = useCrosshair(layout);
-  const commands = createChartCommands(chartViewport, crosshair, setCrosshair);
+  const commands = useMemo(
+    () => createChartCommands({ liveViewport, bounds, animateViewport }, crosshair, setCrosshair),
+    [animateViewport, bounds, crosshair, liveViewport, setCrosshair],
+  );
   const selectedIndex = (crosshair?.position ?? bounds.lastPosition) + originIndex;
   const candle = candles[selectedIndex];
   const selection =
@@ -126,16 +128,11 @@ export default function InteractiveChart({
               bounds={bounds}
               onPointerChange={handlePointerChange}
             />
-            <HistoryNotice status={historyStatus} width={firstCandleX} onRetry={onLoadOlder} />
+            {firstCandleX > 0 && (
+              <HistoryNotice status={historyStatus} width={firstCandleX} onRetry={onLoadOlder} />
+            )}
             {isInHistory && !isTv && (
-              <View style={[styles.latestButton, { left: plotWidth - sizes.control - space.x2 }]}>
-                <CircleButton
-                  icon={ArrowRightToLine}
-                  color="accent"
-                  label={t('charts.control.showLatest')}
-                  onPress={commands.showLatest}
-                />
-              </View>
+              <LatestButton plotWidth={plotWidth} onPress={commands.showLatest} />
             )}
             {selection && (
               <CrosshairOverlay layout={layout} pair={pair} timeframe={timeframe} {...selection} />
@@ -150,5 +147,4 @@ export default function InteractiveChart({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  latestButton: { bottom: TIME_AXIS_HEIGHT + space.x2, position: 'absolute' },
 });

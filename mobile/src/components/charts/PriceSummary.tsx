@@ -35,6 +35,7 @@ export default function PriceSummary({ pair }: Props): ReactElement {
   const { ticker, isLoading, isStale, text, color } = useHeadlinePrice(pair);
   const priceChange = ticker && computePriceChange(ticker);
   const variant = choosePriceVariant(text, priceWidth / fontScale);
+  const hasRoomForChange = PRICE_VARIANTS.includes(variant);
   return (
     <View style={styles.summary}>
       <View onLayout={event => setPriceWidth(event.nativeEvent.layout.width)} style={styles.price}>
@@ -47,7 +48,7 @@ export default function PriceSummary({ pair }: Props): ReactElement {
         )}
         {ticker && (
           <View style={styles.change}>
-            {priceChange !== null && (
+            {priceChange !== null && hasRoomForChange && (
               <ThemedText variant="labelMedium" color={color}>
                 {formatter.formatSigned(priceChange, pair.priceDecimals)}
               </ThemedText>

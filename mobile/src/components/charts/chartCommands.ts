@@ -22,16 +22,27 @@ export type ChartCommands = Record<(typeof CHART_COMMAND_NAMES)[number], () => v
 
 /** The equivalents of the touch gestures, for a D-pad and for TalkBack. */
 export function createChartCommands(
-  { viewport, bounds, animateViewport }: ChartViewport,
+  { liveViewport, bounds, animateViewport }: Omit<ChartViewport, 'viewport'>,
   crosshair: Crosshair | null,
   setCrosshair: (crosshair: Crosshair | null) => void,
 ): ChartCommands {
   const { firstPosition, lastPosition, plotWidth } = bounds;
-  const panStep = Math.ceil((plotWidth / viewport.candleSpacing) * PAN_STEP_RATIO);
 
-  function panTo(endPosition: number): void {
+  function getViewport(): Viewport {
+    const { endPosition, candleSpacing } = liveViewport;
+    return { endPosition: Math.round(endPosition.get()), candleSpacing: candleSpacing.get() };
+  }
+
+  function panToPosition(endPosition: number): void {
     setCrosshair(null);
-    animateViewport({ ...viewport, endPosition });
+    animateViewport({ ...getViewport(), endPosition });
+  }
+
+  function panByStep(direction: -1 | 1): void {
+    const { endPosition, candleSpacing } = getViewport();
+    panToPosition(
+      endPosition + direction * Math.ceil((plotWidth / candleSpacing) * PAN_STEP_RATIO),
+    );
   }
 
   function revealPosition(position: number, { endPosition, candleSpacing }: Viewport): void {
@@ -42,13 +53,15 @@ export function createChartCommands(
     });
   }
 
-  function zoomBy(scale: number): void {
+  function zoomByScale(scale: number): void {
+    const viewport = getViewport();
     const focalX = crosshair ? getPositionX(crosshair.position, viewport, plotWidth) : plotWidth;
     const zoomedViewport = zoomViewport(viewport, scale, focalX, bounds);
     revealPosition(crosshair?.position ?? viewport.endPosition, zoomedViewport);
   }
 
   function moveCrosshair(step: number): void {
+    const viewport = getViewport();
     const position = crosshair
       ? clampValue(crosshair.position + step, firstPosition, lastPosition)
       : viewport.endPosition;
@@ -57,11 +70,11 @@ export function createChartCommands(
   }
 
   return {
-    zoomOut: () => zoomBy(1 / ZOOM_STEP),
-    zoomIn: () => zoomBy(ZOOM_STEP),
-    panEarlier: () => panTo(viewport.endPosition - panStep),
-    panLater: () => panTo(viewport.endPosition + panStep),
-    showLatest: () => panTo(lastPosition),
+    zoomOut: () => zoomByScale(1 / ZOOM_STEP),
+    zoomIn: () => zoomByScale(ZOOM_STEP),
+    panEarlier: () => panByStep(-1),
+    panLater: () => panByStep(1),
+    showLatest: () => panToPosition(lastPosition),
     previousCandle: () => moveCrosshair(-1),
     nextCandle: () => moveCrosshair(1),
     showCrosshair: () => moveCrosshair(0),

@@ -28,6 +28,16 @@ test('gives a candle whose open equals its close a body of 1 dp', () => {
   expect(rising.bodies).toBe('M1.5 59.5L8.5 59.5L8.5 60.5L1.5 60.5Z');
 });
 
+test('draws a segment body from the close to the open', () => {
+  const { rising } = buildCandlePaths(
+    [buildCandle({ open: 20, close: 40 })],
+    projection,
+    'segment',
+  );
+
+  expect(rising.bodies).toBe('M5 60L5 80');
+});
+
 test('draws a volume bar from the baseline', () => {
   const paths = buildVolumePaths([buildCandle({ volume: 30 })], projection);
 

@@ -3,11 +3,12 @@ import type { Candle } from '@goldwick/market-data';
 
 const BODY_WIDTH_RATIO = 0.7;
 const MIN_BODY_HEIGHT = 1;
+const DECIMAL_SUFFIXES = ['', '.1', '.2', '.3', '.4', '.5', '.6', '.7', '.8', '.9'];
 
 /** `getX` takes an index into the drawn array, and `getY` a price or value. */
 export type Projection = { getX: (index: number) => number; getY: (value: number) => number };
 
-/** Fill `bodies` and stroke `wicks`. Both are empty when no candle has that direction. */
+/** `wicks` is stroked. Both are empty when no candle has that direction. */
 type CandleShapes = { bodies: string; wicks: string };
 
 export type CandlePaths = { rising: CandleShapes; falling: CandleShapes };
@@ -15,8 +16,12 @@ export type CandlePaths = { rising: CandleShapes; falling: CandleShapes };
 /** Stroke `line` and fill `area`. Both are empty for fewer than two values. */
 export type LinePaths = { line: string; area: string };
 
+/** Rounds to one decimal. Converting an integer to text is faster than converting a fraction. */
 function formatCoordinate(coordinate: number): string {
-  return String(Math.round(coordinate * 10) / 10);
+  const tenths = Math.round(coordinate * 10);
+  return tenths < 0
+    ? String(tenths / 10)
+    : `${Math.floor(tenths / 10)}${DECIMAL_SUFFIXES[tenths % 10]}`;
 }
 
 /** Returns a `getX` for the centres of `count` equal slots between `left` and `right`, for candles. */
@@ -38,10 +43,14 @@ export function isRising(candle: Candle): boolean {
   return candle.close >= candle.open;
 }
 
-/** Merges any number of candles into four paths. */
+/**
+ * Merges any number of candles into four paths. `rectangle` bodies are filled. `segment` bodies have
+ * half the path data, and are stroked at `getBodyWidth` with butt caps.
+ */
 export function buildCandlePaths(
   candles: readonly Candle[],
   { getX, getY }: Projection,
+  bodyShape: 'rectangle' | 'segment' = 'rectangle',
 ): CandlePaths {
   const halfWidth = getBodyWidth(getX(1) - getX(0)) / 2;
   const paths = { rising: { bodies: '', wicks: '' }, falling: { bodies: '', wicks: '' } };
@@ -53,15 +62,19 @@ export function buildCandlePaths(
     const halfHeight = Math.max(Math.abs(openY - closeY), MIN_BODY_HEIGHT) / 2;
 
     const center = formatCoordinate(x);
-    const left = formatCoordinate(x - halfWidth);
-    const right = formatCoordinate(x + halfWidth);
     const top = formatCoordinate(middleY - halfHeight);
     const bottom = formatCoordinate(middleY + halfHeight);
     const high = formatCoordinate(getY(candle.high));
     const low = formatCoordinate(getY(candle.low));
 
     const shapes = isRising(candle) ? paths.rising : paths.falling;
-    shapes.bodies += `M${left} ${top}L${right} ${top}L${right} ${bottom}L${left} ${bottom}Z`;
+    if (bodyShape === 'segment') {
+      shapes.bodies += `M${center} ${top}L${center} ${bottom}`;
+    } else {
+      const left = formatCoordinate(x - halfWidth);
+      const right = formatCoordinate(x + halfWidth);
+      shapes.bodies += `M${left} ${top}L${right} ${top}L${right} ${bottom}L${left} ${bottom}Z`;
+    }
     shapes.wicks += `M${center} ${high}L${center} ${low}`;
   });
   return paths;
