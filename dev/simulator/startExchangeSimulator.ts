@@ -22,7 +22,7 @@ const COMMON_HEADERS = {
 
 export type LoggedRequest = { exchange: ExchangeId; kind: RequestKind; responseBytes: number };
 
-export type SimulatorOptions = {
+type SimulatorOptions = {
   /** Default: a free port. */
   port?: number;
   seed?: number;

@@ -4,7 +4,7 @@ import type { Pair, SymbolInfo } from './pair';
 /** A requested symbol is in neither list when its row is malformed or has no usable price. */
 export type TickerResult = { pairs: Pair[]; unavailableSymbols: string[] };
 
-export type TickerOptions = {
+type TickerOptions = {
   /** Reuses an all-tickers response that is younger than this. Default: 0. */
   maxFullListAgeMs?: number;
   /**

@@ -22,15 +22,22 @@ const API_FACTORIES: Record<ExchangeId, (baseUrl?: string) => ExchangeApi> = {
   kucoin: createKucoinApi,
 };
 
-/**
- * `baseUrl` replaces the exchange's origin, and may end in a path prefix. A source holds caches,
- * so a process creates one per exchange.
- */
+type MarketSourceOptions = {
+  /** Replaces the exchange's origin, and may end in a path prefix. */
+  baseUrl?: string;
+  /** False suits a `baseUrl` without a rate limit: no request then waits. Default: true. */
+  isThrottled?: boolean;
+};
+
+/** A source holds caches and a request throttle, so a process creates one per exchange. */
 export function createMarketSource(
   exchange: ExchangeId,
-  { baseUrl }: { baseUrl?: string } = {},
+  { baseUrl, isThrottled = true }: MarketSourceOptions = {},
 ): MarketSource {
   const api = API_FACTORIES[exchange](baseUrl);
+  if (isThrottled && api.requestLimit) {
+    api.client.setRequestLimit(api.requestLimit);
+  }
   const tickerFetcher = new TickerFetcher(exchange, api.tickers);
   const haltedSymbolFilter = new HaltedSymbolFilter();
   const candleFetcher = new CandleFetcher(exchange, api);
@@ -40,7 +47,7 @@ export function createMarketSource(
 
   return {
     async fetchSymbols() {
-      const { tradingSymbols, haltedSymbols = [] } = await api.fetchSymbolList();
+      const { tradingSymbols, haltedSymbols } = await api.fetchSymbolList();
       if (tradingSymbols.length === 0) {
         throw new MarketSourceError('invalidResponse', `${exchange} listed no trading symbols`);
       }

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { StoredResponseKey } from '../db/schema';
 
-export type ResponseKey = StoredResponseKey | 'listings';
+type ResponseKey = StoredResponseKey | 'listings';
 
 export type SerializedResponse = { body: Buffer; etag: string };
 

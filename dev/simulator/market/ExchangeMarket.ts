@@ -28,7 +28,7 @@ export type Catalog = {
 
 export type Instrument = SymbolInfo & { listedAt: number; delistedAt: number | null };
 export type Statistics = PriceSummary & { quoteVolume: number };
-export type SimulatedCandle = Candle & Statistics;
+type SimulatedCandle = Candle & Statistics;
 
 /** Selects the newest `limit` candles that open in [`startTime`, `endTime`). */
 type CandleRange = { limit: number; startTime?: number; endTime?: number };

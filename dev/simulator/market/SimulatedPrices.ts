@@ -14,10 +14,10 @@ type HoldPeriod = {
   quotePrice: number | null;
 };
 
-export type PricedPair = { base: string; quote: string; priceDecimals: number };
+type PricedPair = { base: string; quote: string; priceDecimals: number };
 
 /** Summarizes [`startTime`, `endTime`). `volume` is in units of an average day's volume. */
-export type PeriodSummarizer = (startTime: number, endTime: number) => PriceSummary;
+type PeriodSummarizer = (startTime: number, endTime: number) => PriceSummary;
 
 /** The clock and the prices that all exchanges share: seeded series, overlaid with held prices. */
 export class SimulatedPrices {

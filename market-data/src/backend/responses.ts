@@ -19,7 +19,7 @@ export const fxResponseSchema = z.object({
 });
 export type FxResponse = z.infer<typeof fxResponseSchema>;
 
-export const newsItemSchema = z.object({
+const newsItemSchema = z.object({
   id: z.string(),
   title: z.string(),
   source: z.string(),

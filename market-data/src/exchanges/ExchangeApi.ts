@@ -1,13 +1,9 @@
 import type { Candle, Timeframe } from '../candle';
 import type { ExchangeClient } from '../http/ExchangeClient';
-import type { Pair, SymbolInfo } from '../pair';
+import type { RequestLimit } from '../http/RequestThrottle';
+import type { Pair } from '../pair';
+import type { SymbolList } from '../symbols/readSymbolList';
 import type { TickerResponse } from '../tickers/tickerResponse';
-
-export type SymbolList = {
-  tradingSymbols: SymbolInfo[];
-  /** Listed but not trading. Only for an exchange whose tickers carry no status. */
-  haltedSymbols?: string[];
-};
 
 export type TickerEndpoints = {
   /** The most symbols that `fetchSelected` accepts: 1 when the exchange has no batch endpoint. */
@@ -30,7 +26,7 @@ export type CandlePageQuery = {
   isLatest: boolean;
 };
 
-export type CandleEndpoint = {
+type CandleEndpoint = {
   /** A null interval is aggregated from daily candles. */
   intervals: Record<Timeframe, string | null>;
   pageSize: number;
@@ -54,6 +50,7 @@ export type StatisticsFallback = {
 /** One exchange's wire format. Endpoint selection, caching and paging are shared. */
 export type ExchangeApi = {
   client: ExchangeClient;
+  requestLimit?: RequestLimit;
   fetchSymbolList(): Promise<SymbolList>;
   tickers: TickerEndpoints;
   candles: CandleEndpoint;

@@ -1,20 +1,14 @@
 import { z } from 'zod';
-import { buildCandleRowSchema, OHLCV_COLUMNS } from '../candles/candleRows';
+import { OHLCV_COLUMNS, readCandles } from '../candles/candleRows';
 import { ExchangeClient, type Failure, type RawResponse } from '../http/ExchangeClient';
-import {
-  computeChangePct,
-  countTickDecimals,
-  nameSchema,
-  parseRows,
-  rowsSchema,
-  tickSizeSchema,
-} from '../http/wireValues';
+import { computeChangePct, isWireRow, rowsSchema, type WireRow } from '../http/wireValues';
+import { readSymbolList, type SymbolList } from '../symbols/readSymbolList';
 import {
   buildTickerResponse,
   type TickerFormat,
   type TickerResponse,
 } from '../tickers/tickerResponse';
-import type { ExchangeApi, SymbolList } from './ExchangeApi';
+import type { ExchangeApi } from './ExchangeApi';
 
 /** Invalid symbol, illegal character in a symbol, and a symbol that is not trading. */
 const UNKNOWN_SYMBOL_CODES = [-1121, -1100, -1220];
@@ -23,18 +17,6 @@ const FIREWALL_LIMIT_STATUS = 403;
 
 const errorSchema = z.object({ code: z.number() });
 const symbolListSchema = z.object({ symbols: rowsSchema });
-const priceFilterSchema = z.object({
-  filterType: z.literal('PRICE_FILTER'),
-  tickSize: tickSizeSchema,
-});
-const symbolRowSchema = z.object({
-  symbol: nameSchema,
-  baseAsset: nameSchema,
-  quoteAsset: nameSchema,
-  status: z.string(),
-  filters: rowsSchema,
-});
-const candleRowSchema = buildCandleRowSchema(OHLCV_COLUMNS);
 
 const TICKER_FORMAT: TickerFormat = {
   idField: 'symbol',
@@ -55,26 +37,22 @@ function classifyFailure({ status, json }: RawResponse): Failure | null {
   return UNKNOWN_SYMBOL_CODES.includes(code) ? { kind: 'unknownSymbol' } : null;
 }
 
-function findPriceDecimals(filters: unknown[]): number | null {
-  for (const filter of filters) {
-    const result = priceFilterSchema.safeParse(filter);
-    if (result.success) {
-      return countTickDecimals(result.data.tickSize);
-    }
-  }
-  return null;
+function findTickSize({ filters }: WireRow): unknown {
+  const isPriceFilter = (filter: unknown): filter is WireRow =>
+    isWireRow(filter) && filter.filterType === 'PRICE_FILTER';
+  return Array.isArray(filters) ? filters.find(isPriceFilter)?.tickSize : undefined;
 }
 
 async function fetchSymbolList(client: ExchangeClient): Promise<SymbolList> {
   const query = { permissions: 'SPOT', showPermissionSets: 'false', symbolStatus: 'TRADING' };
   const { body } = await client.fetchJson('/api/v3/exchangeInfo', query, symbolListSchema);
-  const tradingSymbols = parseRows(body.symbols, symbolRowSchema).flatMap(row => {
-    const priceDecimals = findPriceDecimals(row.filters);
-    return row.status === 'TRADING' && priceDecimals !== null
-      ? [{ symbol: row.symbol, base: row.baseAsset, quote: row.quoteAsset, priceDecimals }]
-      : [];
-  });
-  return { tradingSymbols };
+  return readSymbolList(body.symbols, row => ({
+    symbol: row.symbol,
+    base: row.baseAsset,
+    quote: row.quoteAsset,
+    tickSize: findTickSize(row),
+    isTrading: row.status === 'TRADING',
+  }));
 }
 
 async function fetchTickers(client: ExchangeClient, symbols?: string[]): Promise<TickerResponse> {
@@ -115,7 +93,7 @@ export function createBinanceApi(baseUrl = 'https://data-api.binance.vision'): E
       async fetchPage({ symbol, interval, limit, endTime, isLatest }) {
         const query = { symbol, interval, limit, endTime: isLatest ? undefined : endTime - 1 };
         const { body } = await client.fetchJson('/api/v3/klines', query, rowsSchema);
-        return parseRows(body, candleRowSchema);
+        return readCandles(body, OHLCV_COLUMNS);
       },
     },
   };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { buildCandleRowSchema, OHLCV_COLUMNS } from '../candles/candleRows';
+import { OHLCV_COLUMNS, readCandles } from '../candles/candleRows';
 import {
   applyServerTime,
   ExchangeClient,
@@ -8,23 +8,16 @@ import {
   type RawResponse,
   type ResponseTimes,
 } from '../http/ExchangeClient';
-import {
-  countTickDecimals,
-  nameSchema,
-  numericFieldSchema,
-  parseFractionAsPct,
-  parseRows,
-  rowsSchema,
-  tickSizeSchema,
-} from '../http/wireValues';
+import { isWireRow, numericFieldSchema, parseFractionAsPct, rowsSchema } from '../http/wireValues';
 import type { MarketSourceErrorKind } from '../MarketSourceError';
+import { readSymbolList, type SymbolList } from '../symbols/readSymbolList';
 import {
   buildTickerResponse,
   type TickerFormat,
   type TickerResponse,
 } from '../tickers/tickerResponse';
 import { MINUTE_MS } from '../time';
-import type { ExchangeApi, SymbolList } from './ExchangeApi';
+import type { ExchangeApi } from './ExchangeApi';
 
 const INVALID_PARAMETER_CODE = 10001;
 const FAILURE_KINDS = new Map<number, MarketSourceErrorKind>([
@@ -35,14 +28,6 @@ const BAN_DURATION_MS = 10 * MINUTE_MS;
 
 const outcomeSchema = z.object({ retCode: z.number(), retMsg: z.string() });
 const listSchema = z.object({ result: z.object({ list: rowsSchema }), time: numericFieldSchema });
-const symbolRowSchema = z.object({
-  symbol: nameSchema,
-  baseCoin: nameSchema,
-  quoteCoin: nameSchema,
-  status: z.string(),
-  priceFilter: z.object({ tickSize: tickSizeSchema }),
-});
-const candleRowSchema = buildCandleRowSchema(OHLCV_COLUMNS);
 
 const TICKER_FORMAT: TickerFormat = {
   idField: 'symbol',
@@ -91,15 +76,13 @@ async function fetchSpotRows(
 
 async function fetchSymbolList(client: ExchangeClient): Promise<SymbolList> {
   const { rows } = await fetchSpotRows(client, 'instruments-info');
-  const tradingSymbols = parseRows(rows, symbolRowSchema)
-    .filter(row => row.status === 'Trading')
-    .map(row => ({
-      symbol: row.symbol,
-      base: row.baseCoin,
-      quote: row.quoteCoin,
-      priceDecimals: countTickDecimals(row.priceFilter.tickSize),
-    }));
-  return { tradingSymbols };
+  return readSymbolList(rows, row => ({
+    symbol: row.symbol,
+    base: row.baseCoin,
+    quote: row.quoteCoin,
+    tickSize: isWireRow(row.priceFilter) ? row.priceFilter.tickSize : undefined,
+    isTrading: row.status === 'Trading',
+  }));
 }
 
 async function fetchTickers(client: ExchangeClient, symbol?: string): Promise<TickerResponse> {
@@ -134,7 +117,7 @@ export function createBybitApi(baseUrl = 'https://api.bybit.com'): ExchangeApi {
       async fetchPage({ symbol, interval, limit, endTime, isLatest }) {
         const query = { symbol, interval, limit, end: isLatest ? undefined : endTime - 1 };
         const { rows } = await fetchSpotRows(client, 'kline', query);
-        return parseRows(rows, candleRowSchema);
+        return readCandles(rows, OHLCV_COLUMNS);
       },
     },
   };

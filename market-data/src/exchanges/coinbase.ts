@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { buildCandleRowSchema } from '../candles/candleRows';
+import { readCandles } from '../candles/candleRows';
 import {
   ExchangeClient,
   type Failure,
@@ -7,29 +7,31 @@ import {
   type RawResponse,
   type ResponseTimes,
 } from '../http/ExchangeClient';
-import {
-  countTickDecimals,
-  nameSchema,
-  parseDecimal,
-  parseRows,
-  rowsSchema,
-  tickSizeSchema,
-} from '../http/wireValues';
+import { parseDecimal, rowsSchema, type WireRow } from '../http/wireValues';
 import { MarketSourceError } from '../MarketSourceError';
+import { readSymbolList, type SymbolList } from '../symbols/readSymbolList';
 import {
   buildTickerResponse,
   type TickerFormat,
   type TickerResponse,
 } from '../tickers/tickerResponse';
 import { MINUTE_MS, SECOND_MS } from '../time';
-import type { ExchangeApi, StatisticsFallback, SymbolList } from './ExchangeApi';
+import type { ExchangeApi, StatisticsFallback } from './ExchangeApi';
 
 const PRODUCTS_PATH = '/api/v3/brokerage/market/products';
 const ALL_PRODUCTS_QUERY = { product_type: 'SPOT' };
 const MAX_PRODUCT_PAGE_COUNT = 10;
 /** The limit is 10 requests a second. */
 const REQUEST_LIMIT = { burstSize: 5, requestsPerSecond: 5 };
-const COMMON_ASSET_NAMES = new Map([['CGLD', 'CELO']]);
+const COMMON_ASSET_NAMES = new Map<unknown, string>([['CGLD', 'CELO']]);
+const CANDLE_COLUMNS = {
+  openTime: 'start',
+  open: 'open',
+  high: 'high',
+  low: 'low',
+  close: 'close',
+  volume: 'volume',
+};
 
 const errorSchema = z.object({ error: z.string(), message: z.string() });
 const productPageSchema = z.object({
@@ -38,29 +40,10 @@ const productPageSchema = z.object({
     .object({ has_next: z.boolean().nullish(), next_cursor: z.string().nullish() })
     .nullish(),
 });
-const statusSchema = z.object({
-  status: z.string(),
-  trading_disabled: z.boolean().nullish(),
-  is_disabled: z.boolean().nullish(),
-  cancel_only: z.boolean().nullish(),
-  post_only: z.boolean().nullish(),
-  auction_mode: z.boolean().nullish(),
-});
-const symbolRowSchema = statusSchema.extend({
-  product_id: nameSchema,
-  base_currency_id: nameSchema,
-  quote_currency_id: nameSchema,
-  price_increment: tickSizeSchema,
-  alias: z.string().nullish(),
-});
 const candlePageSchema = z.object({ candles: rowsSchema });
-const candleRowSchema = buildCandleRowSchema(
-  { openTime: 'start', open: 'open', high: 'high', low: 'low', close: 'close', volume: 'volume' },
-  SECOND_MS,
-);
 
 /** Orders match in `limit_only` mode, and in none of the modes below. */
-function isTrading(row: z.infer<typeof statusSchema>): boolean {
+function isTrading(row: WireRow): boolean {
   const isRestricted =
     row.trading_disabled || row.is_disabled || row.cancel_only || row.post_only || row.auction_mode;
   return row.status === 'online' && !isRestricted;
@@ -69,11 +52,10 @@ function isTrading(row: z.infer<typeof statusSchema>): boolean {
 const TICKER_FORMAT: TickerFormat = {
   idField: 'product_id',
   convertRow(row) {
-    const status = statusSchema.safeParse(row).data;
-    if (!status) {
+    if (typeof row.status !== 'string') {
       return 'malformed';
     }
-    if (!isTrading(status)) {
+    if (!isTrading(row)) {
       return 'notTrading';
     }
     return {
@@ -131,16 +113,16 @@ async function fetchProducts(
 
 async function fetchSymbolList(client: ExchangeClient): Promise<SymbolList> {
   const { rows } = await fetchProducts(client, ALL_PRODUCTS_QUERY);
-  const tradingSymbols = parseRows(rows, symbolRowSchema)
-    .filter(isTrading)
-    .map(row => ({
-      symbol: row.product_id,
-      base: COMMON_ASSET_NAMES.get(row.base_currency_id) ?? row.base_currency_id,
-      quote: row.quote_currency_id,
-      priceDecimals: countTickDecimals(row.price_increment),
-      ...(row.alias ? { isAlias: true } : {}),
-    }));
-  return { tradingSymbols };
+  const { tradingSymbols } = readSymbolList(rows, row => ({
+    symbol: row.product_id,
+    base: COMMON_ASSET_NAMES.get(row.base_currency_id) ?? row.base_currency_id,
+    quote: row.quote_currency_id,
+    tickSize: row.price_increment,
+    isTrading: isTrading(row),
+    isAlias: Boolean(row.alias),
+  }));
+  // Each ticker has its own status, which is newer than the list's.
+  return { tradingSymbols, haltedSymbols: [] };
 }
 
 async function fetchTickers(client: ExchangeClient, query: Query): Promise<TickerResponse> {
@@ -149,9 +131,10 @@ async function fetchTickers(client: ExchangeClient, query: Query): Promise<Ticke
 }
 
 export function createCoinbaseApi(baseUrl = 'https://api.coinbase.com'): ExchangeApi {
-  const client = new ExchangeClient(baseUrl, classifyFailure, REQUEST_LIMIT);
+  const client = new ExchangeClient(baseUrl, classifyFailure);
   return {
     client,
+    requestLimit: REQUEST_LIMIT,
     fetchSymbolList: () => fetchSymbolList(client),
     tickers: {
       maxBatchSize: 100,
@@ -181,7 +164,7 @@ export function createCoinbaseApi(baseUrl = 'https://api.coinbase.com'): Exchang
           end: Math.floor((endTime - 1) / SECOND_MS),
         };
         const { body } = await client.fetchJson(path, query, candlePageSchema);
-        return parseRows(body.candles, candleRowSchema);
+        return readCandles(body.candles, CANDLE_COLUMNS, SECOND_MS);
       },
     },
     statisticsFallback: RANGE_FALLBACK,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { KRAKEN_HISTORY_CANDLE_COUNT } from '../candles/candleHistory';
-import { buildCandleRowSchema, OHLCV_COLUMNS } from '../candles/candleRows';
+import { OHLCV_COLUMNS, readCandles } from '../candles/candleRows';
 import {
   ExchangeClient,
   type Failure,
@@ -8,24 +8,22 @@ import {
   type RawResponse,
   type ResponseTimes,
 } from '../http/ExchangeClient';
-import {
-  computeChangePct,
-  nameSchema,
-  numericFieldSchema,
-  parseDecimal,
-  parseRows,
-} from '../http/wireValues';
+import { computeChangePct, isWireRow, parseDecimal, type WireRow } from '../http/wireValues';
 import { MarketSourceError } from '../MarketSourceError';
-import { symbolInfoSchema, type SymbolInfo } from '../pair';
+import { readSymbolList, type SymbolList, type WireSymbol } from '../symbols/readSymbolList';
 import {
   buildTickerResponse,
   type TickerFormat,
   type TickerResponse,
 } from '../tickers/tickerResponse';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../time';
-import type { ExchangeApi, StatisticsFallback, SymbolList } from './ExchangeApi';
+import type { ExchangeApi, StatisticsFallback } from './ExchangeApi';
 
 const TRADING_STATUSES = ['online', 'limit_only', 'reduce_only'];
+/** Index 0 of a ticker statistic covers only the time since 00:00 UTC. */
+const LAST_24H_INDEX = 1;
+/** Column 5 is the volume-weighted average price. */
+const CANDLE_COLUMNS = { ...OHLCV_COLUMNS, volume: 6 };
 
 /** Maps the asset names in `wsname` to those of the other exchanges. */
 const COMMON_ASSET_NAMES = new Map([
@@ -50,46 +48,29 @@ const TICKER_KEY_NAMES = new Map([
 ]);
 
 const errorSchema = z.object({ error: z.array(z.string()) });
-const resultSchema = z.object({ result: z.record(z.string(), z.unknown()) });
-const symbolRowSchema = z.object({
-  altname: nameSchema,
-  wsname: z.string().regex(/^[^/]+\/[^/]+$/),
-  pair_decimals: symbolInfoSchema.shape.priceDecimals,
-  // Some trading pairs have no status.
-  status: z.string().default('online'),
-});
-/** Index 0 covers the time since 00:00 UTC, and index 1 the last 24 hours. */
-const statisticSchema = z.array(z.unknown()).catch([]);
-const tickerEntrySchema = z.object({
-  row: z.object({
-    c: z.array(z.unknown()),
-    o: numericFieldSchema,
-    h: statisticSchema,
-    l: statisticSchema,
-    v: statisticSchema,
-    p: statisticSchema,
-  }),
-});
-// Column 5 is the volume-weighted average price.
-const candleRowSchema = buildCandleRowSchema({ ...OHLCV_COLUMNS, volume: 6 }, SECOND_MS);
+const resultSchema = z.object({ result: z.custom<WireRow>(isWireRow) });
+
+function getElement(values: unknown, index: number): unknown {
+  return Array.isArray(values) ? values[index] : undefined;
+}
 
 const TICKER_FORMAT: TickerFormat = {
   idField: 'key',
   listRowIds: ({ base, quote }) =>
     (TICKER_KEY_NAMES.get(base) ?? [base]).map(name => `${name}/${quote}`),
-  convertRow(entry) {
-    const row = tickerEntrySchema.safeParse(entry).data?.row;
-    if (!row) {
+  convertRow({ row }) {
+    if (!isWireRow(row)) {
       return 'malformed';
     }
-    const baseVolume = parseDecimal(row.v[1]);
-    const averagePrice = parseDecimal(row.p[1]);
+    const lastPrice = getElement(row.c, 0);
+    const baseVolume = parseDecimal(getElement(row.v, LAST_24H_INDEX));
+    const averagePrice = parseDecimal(getElement(row.p, LAST_24H_INDEX));
     return {
-      lastPrice: row.c[0],
-      change24hPct: computeChangePct(row.o, row.c[0]),
+      lastPrice,
+      change24hPct: computeChangePct(row.o, lastPrice),
       changeBasis: 'utcDay',
-      high24h: row.h[1],
-      low24h: row.l[1],
+      high24h: getElement(row.h, LAST_24H_INDEX),
+      low24h: getElement(row.l, LAST_24H_INDEX),
       quoteVolume24h:
         baseVolume === null || averagePrice === null ? null : baseVolume * averagePrice,
     };
@@ -140,27 +121,21 @@ async function fetchResult(
   return { entries: Object.entries(body.result).map(([key, row]) => ({ key, row })), ...times };
 }
 
-function convertSymbolRow(row: z.infer<typeof symbolRowSchema>): SymbolInfo {
-  const [base = '', quote = ''] = row.wsname
+function convertSymbolRow(row: WireRow): WireSymbol {
+  const [base, quote] = String(row.wsname)
     .split('/')
     .map(name => COMMON_ASSET_NAMES.get(name) ?? name);
-  return { symbol: row.altname, base, quote, priceDecimals: row.pair_decimals };
+  // Some trading pairs have no status.
+  const isTrading = TRADING_STATUSES.includes(String(row.status ?? 'online'));
+  return { symbol: row.altname, base, quote, tickSize: `1e-${row.pair_decimals}`, isTrading };
 }
 
 async function fetchSymbolList(client: ExchangeClient): Promise<SymbolList> {
   const { entries } = await fetchResult(client, 'AssetPairs');
   // A key such as BTC/USD:BTNL or XBTUSD.d repeats a pair for another venue.
   const mainEntries = entries.filter(({ key }) => !key.includes(':') && !key.endsWith('.d'));
-  const rows = parseRows(
-    mainEntries.map(({ row }) => row),
-    symbolRowSchema,
-  );
-  return {
-    tradingSymbols: rows.filter(row => TRADING_STATUSES.includes(row.status)).map(convertSymbolRow),
-    haltedSymbols: rows
-      .filter(row => !TRADING_STATUSES.includes(row.status))
-      .map(row => row.altname),
-  };
+  const rows = mainEntries.map(({ row }) => row);
+  return readSymbolList(rows, convertSymbolRow);
 }
 
 async function fetchTickers(client: ExchangeClient, symbols?: string[]): Promise<TickerResponse> {
@@ -204,7 +179,7 @@ export function createKrakenApi(baseUrl = 'https://api.kraken.com'): ExchangeApi
             `The OHLC result has no rows for ${symbol}`,
           );
         }
-        return parseRows(rows, candleRowSchema);
+        return readCandles(rows, CANDLE_COLUMNS, SECOND_MS);
       },
     },
     statisticsFallback: ROLLING_CHANGE_FALLBACK,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { buildCandleRowSchema } from '../candles/candleRows';
+import { readCandles } from '../candles/candleRows';
 import {
   applyServerTime,
   ExchangeClient,
@@ -7,24 +7,23 @@ import {
   type RawResponse,
 } from '../http/ExchangeClient';
 import {
-  countTickDecimals,
-  nameSchema,
   numericFieldSchema,
   parseDecimal,
   parseFractionAsPct,
-  parseRows,
   rowsSchema,
-  tickSizeSchema,
+  type WireRow,
 } from '../http/wireValues';
+import { readSymbolList, type SymbolList } from '../symbols/readSymbolList';
 import { buildTickerResponse, type TickerFormat } from '../tickers/tickerResponse';
 import { SECOND_MS } from '../time';
-import type { ExchangeApi, SymbolList } from './ExchangeApi';
+import type { ExchangeApi } from './ExchangeApi';
 
 const SUCCESS_CODE = '200000';
 const RATE_LIMIT_CODE = '429000';
 /** The limit is a weight of 2,000 in 30 s, or 133 tickers. */
 const REQUEST_LIMIT = { burstSize: 12, requestsPerSecond: 4 };
 const RATE_LIMIT_WINDOW_MS = 30 * SECOND_MS;
+const CANDLE_COLUMNS = { openTime: 0, open: 1, close: 2, high: 3, low: 4, volume: 5 };
 
 const outcomeSchema = z.object({ code: z.string(), msg: z.string().catch('') });
 const dataSchema = z.object({ data: rowsSchema.nullable() });
@@ -32,19 +31,6 @@ const statisticsSchema = z.object({ data: z.looseObject({ time: numericFieldSche
 const allTickersSchema = z.object({
   data: z.object({ time: numericFieldSchema, ticker: rowsSchema }),
 });
-const symbolRowSchema = z.object({
-  symbol: nameSchema,
-  baseCurrency: nameSchema,
-  quoteCurrency: nameSchema,
-  priceIncrement: tickSizeSchema,
-  enableTrading: z.boolean(),
-  callauctionIsEnabled: z.boolean().nullish(),
-  tradingStartTime: numericFieldSchema,
-});
-const candleRowSchema = buildCandleRowSchema(
-  { openTime: 0, open: 1, close: 2, high: 3, low: 4, volume: 5 },
-  SECOND_MS,
-);
 
 const TICKER_FORMAT: TickerFormat = {
   idField: 'symbol',
@@ -76,30 +62,29 @@ function classifyFailure({ json, getHeader }: RawResponse): Failure | null {
   return { kind: /unsupported trading pair/i.test(outcome.msg) ? 'unknownSymbol' : 'server' };
 }
 
+function isTrading(row: WireRow, exchangeTime: number): boolean {
+  const startTime = parseDecimal(row.tradingStartTime);
+  const hasStarted = startTime === null ? !row.callauctionIsEnabled : startTime <= exchangeTime;
+  return row.enableTrading === true && hasStarted;
+}
+
 async function fetchSymbolList(client: ExchangeClient): Promise<SymbolList> {
   const { body, exchangeTime } = await client.fetchJson('/api/v2/symbols', {}, dataSchema);
-  const rows = parseRows(body.data ?? [], symbolRowSchema);
-  const isTrading = (row: z.infer<typeof symbolRowSchema>): boolean => {
-    const startTime = parseDecimal(row.tradingStartTime);
-    const hasStarted = startTime === null ? !row.callauctionIsEnabled : startTime <= exchangeTime;
-    return row.enableTrading && hasStarted;
-  };
-  return {
+  return readSymbolList(body.data ?? [], row => ({
+    symbol: row.symbol,
     // A renamed coin keeps its `symbol`, so only `baseCurrency` has the current name.
-    tradingSymbols: rows.filter(isTrading).map(row => ({
-      symbol: row.symbol,
-      base: row.baseCurrency,
-      quote: row.quoteCurrency,
-      priceDecimals: countTickDecimals(row.priceIncrement),
-    })),
-    haltedSymbols: rows.filter(row => !isTrading(row)).map(row => row.symbol),
-  };
+    base: row.baseCurrency,
+    quote: row.quoteCurrency,
+    tickSize: row.priceIncrement,
+    isTrading: isTrading(row, exchangeTime),
+  }));
 }
 
 export function createKucoinApi(baseUrl = 'https://api.kucoin.com'): ExchangeApi {
-  const client = new ExchangeClient(baseUrl, classifyFailure, REQUEST_LIMIT);
+  const client = new ExchangeClient(baseUrl, classifyFailure);
   return {
     client,
+    requestLimit: REQUEST_LIMIT,
     fetchSymbolList: () => fetchSymbolList(client),
     tickers: {
       maxBatchSize: 1,
@@ -143,7 +128,7 @@ export function createKucoinApi(baseUrl = 'https://api.kucoin.com'): ExchangeApi
           endAt: Math.ceil(endTime / SECOND_MS),
         };
         const { body } = await client.fetchJson('/api/v1/market/candles', query, dataSchema);
-        return parseRows(body.data ?? [], candleRowSchema);
+        return readCandles(body.data ?? [], CANDLE_COLUMNS, SECOND_MS);
       },
     },
   };

@@ -1,25 +1,16 @@
 import { z } from 'zod';
-import { buildCandleRowSchema, OHLCV_COLUMNS } from '../candles/candleRows';
+import { OHLCV_COLUMNS, readCandles } from '../candles/candleRows';
 import { ExchangeClient, type Failure, type Query, type RawResponse } from '../http/ExchangeClient';
-import {
-  computeChangePct,
-  countTickDecimals,
-  nameSchema,
-  numericFieldSchema,
-  parseDecimal,
-  parseRows,
-  rowsSchema,
-  tickSizeSchema,
-} from '../http/wireValues';
+import { computeChangePct, parseDecimal, rowsSchema, type WireRow } from '../http/wireValues';
 import type { MarketSourceErrorKind } from '../MarketSourceError';
+import { readSymbolList, type SymbolList } from '../symbols/readSymbolList';
 import {
   buildTickerResponse,
   type TickerFormat,
   type TickerResponse,
-  type WireRow,
 } from '../tickers/tickerResponse';
 import { SECOND_MS, TIMEFRAME_DURATIONS_MS } from '../time';
-import type { ExchangeApi, SymbolList } from './ExchangeApi';
+import type { ExchangeApi } from './ExchangeApi';
 
 const SUCCESS_CODE = '0';
 const FAILURE_KINDS = new Map<string, MarketSourceErrorKind>([
@@ -38,16 +29,6 @@ const MAX_CACHE_LAG_MS = 30 * SECOND_MS;
 
 const codeSchema = z.object({ code: z.string() });
 const dataSchema = z.object({ data: rowsSchema });
-const symbolRowSchema = z.object({
-  instId: nameSchema,
-  baseCcy: nameSchema,
-  quoteCcy: nameSchema,
-  tickSz: tickSizeSchema,
-  state: z.string(),
-  listTime: numericFieldSchema,
-  contTdSwTime: numericFieldSchema,
-});
-const candleRowSchema = buildCandleRowSchema(OHLCV_COLUMNS);
 
 /** OKX's servers cache separately, so a later response can hold an older row. The newer one wins. */
 function createTickerFormat(): TickerFormat {
@@ -78,31 +59,29 @@ function classifyFailure({ json }: RawResponse): Failure | null {
   return { kind: FAILURE_KINDS.get(code) ?? 'server', retryDelayMs: RATE_LIMIT_DELAY_MS };
 }
 
+function isTrading(row: WireRow, exchangeTime: number): boolean {
+  // `contTdSwTime` is the end of the opening auction, when there is one.
+  const startTime = parseDecimal(row.contTdSwTime) ?? parseDecimal(row.listTime) ?? 0;
+  return row.state === 'live' && startTime <= exchangeTime;
+}
+
 async function fetchSymbolList(client: ExchangeClient): Promise<SymbolList> {
   const { body, exchangeTime } = await client.fetchJson(
     '/api/v5/public/instruments',
     { instType: 'SPOT' },
     dataSchema,
   );
-  const rows = parseRows(body.data, symbolRowSchema);
-  const isTrading = (row: z.infer<typeof symbolRowSchema>): boolean => {
-    // `contTdSwTime` is the end of the opening auction, when there is one.
-    const startTime = parseDecimal(row.contTdSwTime) ?? parseDecimal(row.listTime) ?? 0;
-    return row.state === 'live' && startTime <= exchangeTime;
-  };
-  return {
-    tradingSymbols: rows.filter(isTrading).map(row => ({
-      symbol: row.instId,
-      base: row.baseCcy,
-      quote: row.quoteCcy,
-      priceDecimals: countTickDecimals(row.tickSz),
-    })),
-    haltedSymbols: rows.filter(row => !isTrading(row)).map(row => row.instId),
-  };
+  return readSymbolList(body.data, row => ({
+    symbol: row.instId,
+    base: row.baseCcy,
+    quote: row.quoteCcy,
+    tickSize: row.tickSz,
+    isTrading: isTrading(row, exchangeTime),
+  }));
 }
 
 export function createOkxApi(baseUrl = 'https://www.okx.com'): ExchangeApi {
-  const client = new ExchangeClient(baseUrl, classifyFailure, REQUEST_LIMIT);
+  const client = new ExchangeClient(baseUrl, classifyFailure);
   const tickerFormat = createTickerFormat();
 
   async function fetchTickers(path: string, query: Query): Promise<TickerResponse> {
@@ -112,6 +91,7 @@ export function createOkxApi(baseUrl = 'https://www.okx.com'): ExchangeApi {
 
   return {
     client,
+    requestLimit: REQUEST_LIMIT,
     fetchSymbolList: () => fetchSymbolList(client),
     tickers: {
       maxBatchSize: 1,
@@ -145,7 +125,7 @@ export function createOkxApi(baseUrl = 'https://www.okx.com'): ExchangeApi {
           after: isLatest ? undefined : endTime,
         };
         const { body } = await client.fetchJson(path, query, dataSchema);
-        return parseRows(body.data, candleRowSchema);
+        return readCandles(body.data, OHLCV_COLUMNS);
       },
     },
   };

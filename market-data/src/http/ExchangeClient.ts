@@ -24,7 +24,7 @@ export type RawResponse = ResponseTimes & {
 };
 
 /** Returns null for a success, and for a failure that the HTTP status describes correctly. */
-export type FailureClassifier = (response: RawResponse) => Failure | null;
+type FailureClassifier = (response: RawResponse) => Failure | null;
 
 const httpClient = axios.create({
   timeout: REQUEST_TIMEOUT_MS,
@@ -94,14 +94,15 @@ export function applyServerTime(times: ResponseTimes, serverTime: unknown): Resp
 export class ExchangeClient {
   /** Exchange clock minus local clock at the last response. */
   clockOffsetMs = 0;
-  private readonly throttle: RequestThrottle | undefined;
+  private throttle: RequestThrottle | null = null;
 
   constructor(
     private readonly baseUrl: string,
     private readonly classifyFailure: FailureClassifier,
-    requestLimit?: RequestLimit,
-  ) {
-    this.throttle = requestLimit && new RequestThrottle(requestLimit);
+  ) {}
+
+  setRequestLimit(limit: RequestLimit): void {
+    this.throttle = new RequestThrottle(limit);
   }
 
   estimateExchangeTime(): number {

@@ -8,7 +8,7 @@ test.each([
   ['1.00000000', 0],
   ['10', 0],
 ])('counts the decimals of tick size %s as %i', (tickSize, expected) => {
-  expect(countTickDecimals(tickSize)).toBe(expected);
+  expect(countTickDecimals(Number(tickSize))).toBe(expected);
 });
 
 test.each([[''], [' '], [null], [undefined], ['abc'], ['Infinity'], [true], [[]]])(

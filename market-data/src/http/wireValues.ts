@@ -1,7 +1,12 @@
 import { z } from 'zod';
-import { MarketSourceError } from '../MarketSourceError';
 
 const MAX_PRICE_DECIMALS = 20;
+
+export type WireRow = Record<string, unknown>;
+
+export function isWireRow(value: unknown): value is WireRow {
+  return typeof value === 'object' && value !== null;
+}
 
 /** Returns null for `""` and null, which `Number` would convert to 0. */
 export function parseDecimal(value: unknown): number | null {
@@ -27,25 +32,14 @@ export function computeChangePct(openValue: unknown, lastValue: unknown): number
   return openPrice && lastPrice ? ((lastPrice - openPrice) * 100) / openPrice : null;
 }
 
-/** Returns 2 for `"0.01000000"`, and 8 for `"1e-8"`. */
-export function countTickDecimals(tickSize: string): number {
-  const [mantissa = '', exponent] = Number(tickSize).toExponential().split('e');
+/** Returns 2 for 0.01, and 0 for 10. */
+export function countTickDecimals(tickSize: number): number {
+  const [mantissa = '', exponent] = tickSize.toExponential().split('e');
   const mantissaDecimals = mantissa.split('.')[1]?.length ?? 0;
   return Math.min(Math.max(mantissaDecimals - Number(exponent), 0), MAX_PRICE_DECIMALS);
 }
 
-export const nameSchema = z.string().min(1);
-export const tickSizeSchema = z.string().refine(tickSize => parsePrice(tickSize) !== null);
 /** A field for `parseDecimal` or `parsePrice`: an unusable value does not invalidate its row. */
 export const numericFieldSchema = z.unknown().optional();
 /** Rows are validated one by one, so that a malformed row does not invalidate its response. */
 export const rowsSchema = z.custom<unknown[]>(Array.isArray);
-
-/** Drops the rows that do not match `rowSchema`, and throws when that is all of them. */
-export function parseRows<Row>(rows: unknown[], rowSchema: z.ZodType<Row>): Row[] {
-  const validRows = rows.map(row => rowSchema.safeParse(row).data).filter(row => row !== undefined);
-  if (rows.length > 0 && validRows.length === 0) {
-    throw new MarketSourceError('invalidResponse', `All ${rows.length} rows are malformed`);
-  }
-  return validRows;
-}

@@ -1,7 +1,6 @@
 import type { ResponseTimes } from '../http/ExchangeClient';
+import { isWireRow, type WireRow } from '../http/wireValues';
 import type { Pair, SymbolInfo } from '../pair';
-
-export type WireRow = Record<string, unknown>;
 
 /** The `unknown` fields are wire values, which `readTickerResponse` validates. */
 export type WireTicker = {
@@ -28,10 +27,6 @@ export type TickerFormat = {
   convertRow(row: WireRow): TickerLookup;
 };
 
-function isRecord(value: unknown): value is WireRow {
-  return typeof value === 'object' && value !== null;
-}
-
 /** Indexes `rows` by id. A row is converted only when it is looked up, since most never are. */
 export function buildTickerResponse(
   rows: unknown[],
@@ -41,7 +36,7 @@ export function buildTickerResponse(
   const rowsById = new Map<unknown, WireRow>();
   let hasUnidentifiedRow = false;
   for (const row of rows) {
-    if (isRecord(row) && typeof row[format.idField] === 'string') {
+    if (isWireRow(row) && typeof row[format.idField] === 'string') {
       rowsById.set(row[format.idField], row);
     } else {
       hasUnidentifiedRow = true;

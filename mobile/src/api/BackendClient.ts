@@ -6,7 +6,7 @@ import type {
   SentimentResponse,
 } from '@goldwick/market-data';
 
-export type ListingsResult =
+type ListingsResult =
   { status: 'notModified' } | { status: 'modified'; feed: ListingsResponse; etag: string | null };
 
 /** Every method rejects when the backend is unreachable or its response is invalid. */

@@ -1,4 +1,4 @@
-export type NumberSeparators = { group: string; decimal: string };
+type NumberSeparators = { group: string; decimal: string };
 
 const separatorsByLocale = new Map<string, NumberSeparators>();
 

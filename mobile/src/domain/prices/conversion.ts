@@ -40,7 +40,7 @@ export function getDepeggedUsdPrice(stablecoin: string, fx: FxResponse | null): 
   return Math.abs(usdPrice - 1) > PAR_TOLERANCE + Number.EPSILON ? usdPrice : null;
 }
 
-export function multiplyRates(first: ConversionRate, second: ConversionRate): ConversionRate {
+function multiplyRates(first: ConversionRate, second: ConversionRate): ConversionRate {
   const times = [first.updatedAt, second.updatedAt].filter(time => time !== null);
   return {
     numerator: first.numerator.times(second.numerator),
@@ -60,7 +60,7 @@ export function invertRate(rate: ConversionRate): ConversionRate {
 }
 
 /** Returns the rate from the base of `ticker` to its quote. */
-export function getTickerRate(ticker: Pair): ConversionRate {
+function getTickerRate(ticker: Pair): ConversionRate {
   return {
     numerator: new Big(ticker.lastPrice),
     denominator: ONE,

@@ -9,7 +9,7 @@ import { isPriceStale } from '../../domain/prices/staleness';
 import type { RootState } from '../types';
 import { selectPausedUntil, selectPriceState } from './selectors';
 
-export type PriceStatus =
+type PriceStatus =
   | { kind: 'live' }
   | { kind: 'paused'; pausedUntil: number }
   | { kind: 'stale'; exchangeNames: string; staleSince: number }

@@ -7,7 +7,7 @@ import type { StoredValueFormat } from './storedValue';
  */
 export type PersistenceKind = 'user' | 'cache';
 
-export type SlicePersistence = StoredValueFormat<unknown> & { kind: PersistenceKind };
+type SlicePersistence = StoredValueFormat<unknown> & { kind: PersistenceKind };
 
 type NamedSlice = { name: string; getInitialState(): unknown };
 
