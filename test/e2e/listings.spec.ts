@@ -108,11 +108,11 @@ test.describe('with the Binance toggle on and the app closed', () => {
 });
 
 test.describe('the ticker', () => {
-  /** Returns how far the first token moves to the left in one second. */
+  /** Returns how far the first token moves to the left in twice the ticker's start delay. */
   async function measureTickerShift({ page }) {
     const token = page.getByText('LUMA', { exact: true }).first();
     const startBox = await token.boundingBox();
-    await page.waitForTimeout(1000);
+    await page.waitForTimeout(4000);
     return startBox.x - (await token.boundingBox()).x;
   }
 

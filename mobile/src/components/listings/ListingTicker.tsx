@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.x2,
     paddingVertical: 2,
   },
-  content: { flex: 1, paddingRight: space.x1, paddingVertical: space.x1 },
+  content: { flex: 1, padding: space.x1 },
   staleNote: { paddingLeft: space.x2 },
 });

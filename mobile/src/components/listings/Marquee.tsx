@@ -7,6 +7,7 @@ import Animated, {
   useAnimatedStyle,
   useReducedMotion,
   useSharedValue,
+  withDelay,
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
@@ -15,6 +16,8 @@ import { applyOpacity, palette, space } from '../../theme';
 import { useIsVisible } from '../hooks/useIsVisible';
 
 const SPEED_DP_PER_SECOND = 24;
+/** Leaves time to read the first item. */
+const START_DELAY_MS = 2 * SECOND_MS;
 const EDGE_FADE_COLORS = [palette.surface, applyOpacity(palette.surface, 0)];
 const LEFT = { x: 0, y: 0 };
 const RIGHT = { x: 1, y: 0 };
@@ -40,7 +43,8 @@ export default function Marquee({ children }: Props): ReactElement {
       easing: Easing.linear,
     };
     // Starts at the current position, so that a pause or a change of width causes no jump.
-    distance.set(withRepeat(withTiming(distance.get() + contentWidth, timing), -1));
+    const loop = withRepeat(withTiming(distance.get() + contentWidth, timing), -1);
+    distance.set(withDelay(START_DELAY_MS, loop));
     return () => {
       cancelAnimation(distance);
       distance.set(distance.get() % contentWidth);
