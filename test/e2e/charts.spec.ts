@@ -60,7 +60,8 @@ test('a pan shows earlier candles, and the button returns to the latest', async 
   await chart.startPan(0.1, 0.7);
   await chart.touchScreen.endTouch();
   await expect.poll(() => chart.readTimeLabels()).not.toEqual(latestLabels);
-  await latestButton.tap();
+  // Chromium sends no click for a tap that follows a fling.
+  await latestButton.click();
 
   await expect(latestButton).toBeHidden();
 });
