@@ -1,9 +1,12 @@
-import type { ExchangeId, MarketSourceErrorKind } from '@goldwick/market-data';
+import { HOUR_MS, type ExchangeId, type MarketSourceErrorKind } from '@goldwick/market-data';
 import { useCallback, useEffect, useState } from 'react';
 import type { SymbolList } from '../../store/core/symbolsSlice';
 import { getErrorKind } from '../../tasks/refresh/callExchange';
 import { loadSymbols } from '../../tasks/refresh/symbolLists';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+
+/** Shorter than the default, so that the picker follows listings and delistings. */
+const PICKER_LIST_MAX_AGE_MS = HOUR_MS;
 
 type SymbolListState = {
   /** An expired list stays available when its refresh fails. */
@@ -19,7 +22,7 @@ export function useSymbolList(exchange: ExchangeId): SymbolListState {
   const [errorKind, setErrorKind] = useState<MarketSourceErrorKind | null>(null);
 
   const loadList = useCallback(
-    async (maxAgeMs?: number) => {
+    async (maxAgeMs: number) => {
       setErrorKind(null);
       await dispatch(loadSymbols(exchange, { maxAgeMs, isManual: true })).catch(error =>
         setErrorKind(getErrorKind(error)),
@@ -29,7 +32,7 @@ export function useSymbolList(exchange: ExchangeId): SymbolListState {
   );
 
   useEffect(() => {
-    void loadList();
+    void loadList(PICKER_LIST_MAX_AGE_MS);
   }, [loadList]);
 
   return { list, errorKind, reloadList: () => loadList(0) };
