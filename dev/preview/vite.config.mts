@@ -1,7 +1,7 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { dirname, resolve } from 'node:path';
+import { readdirSync } from 'node:fs';
+import { resolve } from 'node:path';
 import react from '@vitejs/plugin-react';
-import { defineConfig, type Plugin } from 'vite';
+import { defineConfig } from 'vite';
 import { createWorkletsPlugin } from './workletsPlugin.mts';
 
 const ROOT_DIRECTORY = import.meta.dirname;
@@ -19,24 +19,6 @@ const EXTENSIONS = [
   '.json',
 ];
 
-/** Vite resolves `require('*.png')` to a module object, but `Image` needs a URL. */
-function createRequiredImagePlugin(): Plugin {
-  return {
-    name: 'inline-required-images',
-    transform: {
-      filter: { id: /\/reanimated-color-picker\// },
-      handler: (code, filename) => ({
-        code: code.replace(/require\(['"]([^'"]+\.png)['"]\)/g, (_match, path: string) =>
-          JSON.stringify(
-            `data:image/png;base64,${readFileSync(resolve(dirname(filename), path), 'base64')}`,
-          ),
-        ),
-        map: null,
-      }),
-    },
-  };
-}
-
 export default defineConfig(({ mode }) => {
   const define = { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' };
   const pagePaths = readdirSync(ROOT_DIRECTORY)
@@ -44,7 +26,7 @@ export default defineConfig(({ mode }) => {
     .map(name => resolve(ROOT_DIRECTORY, name));
   return {
     root: ROOT_DIRECTORY,
-    plugins: [react(), createRequiredImagePlugin(), createWorkletsPlugin()],
+    plugins: [react(), createWorkletsPlugin()],
     define,
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
@@ -54,7 +36,7 @@ export default defineConfig(({ mode }) => {
       rolldownOptions: {
         resolve: { extensions: EXTENSIONS },
         transform: { define },
-        plugins: [createRequiredImagePlugin(), createWorkletsPlugin()],
+        plugins: [createWorkletsPlugin()],
       },
     },
     build: {

@@ -5,7 +5,7 @@ import { transformAsync } from '@babel/core';
 import type { Plugin } from 'vite';
 
 const WORKLET_PATH =
-  /\/(mobile\/src|dev\/preview|node_modules\/(react-native-(reanimated|worklets|gesture-handler)|reanimated-color-picker))\/.*\.[jt]sx?$/;
+  /\/(mobile\/src|dev\/preview|node_modules\/react-native-(reanimated|worklets|gesture-handler))\/.*\.[jt]sx?$/;
 const WORKLET_CODE = /worklet|react-native-reanimated|react-native-gesture-handler/;
 // Babel takes most of an uncached build's time.
 const CACHE_DIRECTORY = join(import.meta.dirname, '../../node_modules/.cache/worklets');
