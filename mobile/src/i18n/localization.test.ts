@@ -32,3 +32,21 @@ test('includes the date in a timestamp of another day', () => {
 
   expect(formatter.formatTimestamp(afternoonTime, nextDayTime)).toBe('Jan 8, 14:32');
 });
+
+test.each([
+  ['en-GB', 'New listings', 'Jan 8'],
+  ['es-MX', 'Nuevos listados', '8 ene'],
+  ['de-CH', 'Neue Listings', '8. Jan.'],
+  ['fr-CA', 'Nouveaux listings', '8 janv.'],
+  ['pt-BR', 'Novas listagens', '8 jan'],
+  ['tr-TR', 'Yeni listelemeler', '8 Oca'],
+  ['ru-RU', 'Новые листинги', '8 янв.'],
+  ['ja-JP', '新規上場', '1月8日'],
+  ['ko-KR', '신규 상장', '1월 8일'],
+  ['zh-Hans-CN', '新币上线', '1月8日'],
+])('localizes for a device set to %s', (languageTag, expectedTitle, expectedDate) => {
+  const { t, formatter } = createLocalization(null, buildDeviceLocale(languageTag));
+
+  expect(t('listings.title')).toBe(expectedTitle);
+  expect(formatter.formatMonthDay(afternoonTime)).toBe(expectedDate);
+});

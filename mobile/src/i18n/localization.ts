@@ -3,7 +3,7 @@ import { createNumberFormatter, type NumberFormatter } from '../domain/numbers/n
 import { LANGUAGES, type Language } from '../domain/settings';
 import type { DeviceLocale } from '../platform/Device';
 import { createDateFormatter, type DateFormatter } from './dateFormatter';
-import { loadTranslator } from './translations';
+import { i18n } from './translations';
 
 /** `locale` is the BCP 47 tag that numbers are formatted and parsed in. */
 export type Formatter = NumberFormatter & DateFormatter & { locale: string };
@@ -25,7 +25,7 @@ export function createLocalization(
   const locale = languageTags.find(tag => findLanguage(tag) === language) ?? language;
   return {
     language,
-    t: loadTranslator(language),
+    t: i18n.getFixedT(language),
     formatter: {
       locale,
       ...createNumberFormatter(locale),

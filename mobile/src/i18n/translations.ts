@@ -1,6 +1,15 @@
-import { createInstance, type ResourceKey, type TFunction } from 'i18next';
+import { createInstance, type ResourceLanguage } from 'i18next';
 import type { Language } from '../domain/settings';
+import de from './locales/de.json';
 import en from './locales/en';
+import es from './locales/es.json';
+import fr from './locales/fr.json';
+import ja from './locales/ja.json';
+import ko from './locales/ko.json';
+import pt from './locales/pt.json';
+import ru from './locales/ru.json';
+import tr from './locales/tr.json';
+import zhHans from './locales/zh-Hans.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -8,23 +17,26 @@ declare module 'i18next' {
   }
 }
 
-// Metro's inline requires evaluate a language file only when its function is called.
-const RESOURCE_LOADERS: Partial<Record<Language, () => ResourceKey>> = { en: () => en };
+const RESOURCES: Record<Language, ResourceLanguage> = {
+  en: { translation: en },
+  es: { translation: es },
+  de: { translation: de },
+  fr: { translation: fr },
+  pt: { translation: pt },
+  tr: { translation: tr },
+  ru: { translation: ru },
+  ja: { translation: ja },
+  ko: { translation: ko },
+  'zh-Hans': { translation: zhHans },
+};
 
 export const i18n = createInstance();
 
 void i18n.init({
   lng: 'en',
   fallbackLng: 'en',
-  resources: { en: { translation: en } },
+  resources: RESOURCES,
   initAsync: false,
   // Translations are drawn as text and never parsed as markup.
   interpolation: { escapeValue: false },
 });
-
-export function loadTranslator(language: Language): TFunction {
-  if (!i18n.hasResourceBundle(language, 'translation')) {
-    i18n.addResourceBundle(language, 'translation', RESOURCE_LOADERS[language]?.() ?? {});
-  }
-  return i18n.getFixedT(language);
-}

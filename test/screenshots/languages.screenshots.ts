@@ -1,0 +1,36 @@
+import { i18n } from '../../mobile/src/i18n/translations';
+import { test } from '../e2e/fixtures';
+import { ScreenAudit } from './languages/ScreenAudit';
+import { visitAllScreens } from './languages/screenVisits';
+
+const VARIANTS = [
+  { name: 'de-360', language: 'de', width: 360, height: 780, isTv: false },
+  { name: 'ru-360', language: 'ru', width: 360, height: 780, isTv: false },
+  { name: 'ja-360', language: 'ja', width: 360, height: 780, isTv: false },
+  { name: 'en-320', language: 'en', width: 320, height: 640, isTv: false },
+  { name: 'en-360', language: 'en', width: 360, height: 780, isTv: false },
+  { name: 'en-412', language: 'en', width: 412, height: 915, isTv: false },
+  { name: 'en-landscape', language: 'en', width: 780, height: 360, isTv: false },
+  { name: 'en-tv', language: 'en', width: 960, height: 540, isTv: true },
+];
+
+for (const { name, language, width, height, isTv } of VARIANTS) {
+  test(`every screen in ${name}`, async ({ preview, page }) => {
+    test.slow();
+    await page.setViewportSize({ width, height });
+    await preview.openPage({ seed: 'sample', language, ...(isTv && { tv: '1' }) });
+
+    await visitAllScreens(new ScreenAudit(page, i18n.getFixedT(language), name), isTv);
+  });
+}
+
+for (const language of new Set(VARIANTS.map(variant => variant.language))) {
+  test(`home screen widgets in ${language}`, async ({ launcher, page }) => {
+    await launcher.openPage({ seed: 'sample', language });
+    await launcher.getWidget(1).waitFor();
+
+    await new ScreenAudit(page, i18n.getFixedT(language), `${language}-home`).captureScreen(
+      'HomeScreen',
+    );
+  });
+}
