@@ -1,5 +1,5 @@
 import { alertProgressSlice } from './alertProgressSlice';
 import { alertsSlice } from './alertsSlice';
-import { postedAlertsSlice } from './postedAlertsSlice';
+import { postedArmingKeysSlice } from './postedArmingKeysSlice';
 
-export const alertSlices = [alertsSlice, alertProgressSlice, postedAlertsSlice] as const;
+export const alertSlices = [alertsSlice, alertProgressSlice, postedArmingKeysSlice] as const;

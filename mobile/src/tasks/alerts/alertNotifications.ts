@@ -10,7 +10,7 @@ import { formatPairName } from '../../domain/pairs/formatPairName';
 import { describeCrossing } from '../../i18n/describeCrossing';
 import type { NotificationChannel, NotificationRequest } from '../../platform/Notifier';
 import { clearPendingNotifications } from '../../store/alerts/alertsSlice';
-import { recordPostedAlert } from '../../store/alerts/postedAlertsSlice';
+import { recordPostedAlert } from '../../store/alerts/postedArmingKeysSlice';
 import { selectPendingAlerts } from '../../store/alerts/selectors';
 import { selectLocalization, selectPriceState } from '../../store/core/selectors';
 import { saveChange } from '../../store/persistence/saveChange';

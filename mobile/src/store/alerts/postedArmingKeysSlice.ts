@@ -4,7 +4,7 @@ import { clearPendingNotifications } from './alertsSlice';
 const initialState: string[] = [];
 
 /** The arming keys that this process has posted, until storage accepts their cleared pending flag. */
-export const postedAlertsSlice = createSlice({
+export const postedArmingKeysSlice = createSlice({
   name: 'postedArmingKeys',
   initialState,
   reducers: {
@@ -18,4 +18,4 @@ export const postedAlertsSlice = createSlice({
     ),
 });
 
-export const { recordPostedAlert } = postedAlertsSlice.actions;
+export const { recordPostedAlert } = postedArmingKeysSlice.actions;
