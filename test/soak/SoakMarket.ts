@@ -86,7 +86,7 @@ export class SoakMarket {
   createSources() {
     return buildExchangeRecord((exchange): MarketSource => {
       const baseUrl = getExchangeBaseUrl(this.simulator.url, exchange);
-      const source = createMarketSource(exchange, { baseUrl });
+      const source = createMarketSource(exchange, { baseUrl, isThrottled: false });
       return {
         ...source,
         fetchSymbols: (...parameters) =>
