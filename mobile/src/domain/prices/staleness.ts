@@ -1,6 +1,5 @@
 import { MINUTE_MS, type Pair } from '@goldwick/market-data';
 import { getRefreshIntervalMs, type RefreshSettings } from '../settings';
-import type { ExchangeStatus } from './exchangeStatus';
 
 export const SCREEN_MAX_AGE_MS = 2 * MINUTE_MS;
 
@@ -21,14 +20,6 @@ export function getWidgetMaxAgeMs(settings: RefreshSettings): number {
 /** Data dated more than `maxAgeMs` ahead of `now` is also expired, because the clock was set back. */
 export function isExpired(updatedAt: number, now: number, maxAgeMs = SCREEN_MAX_AGE_MS): boolean {
   return Math.abs(now - updatedAt) > maxAgeMs;
-}
-
-export function buildPriceState(
-  ticker: Pair | undefined,
-  isUnavailable: boolean,
-  { failure }: Pick<ExchangeStatus, 'failure'>,
-): PriceState {
-  return { ticker: ticker ?? null, isUnavailable, hasFetchFailed: failure !== null };
 }
 
 /** False when there is no price to show. */
