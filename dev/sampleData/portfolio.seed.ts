@@ -91,5 +91,14 @@ export default async function seedPortfolio({ dispatch, getState }: AppStore): P
     .filter(date => date < formatSnapshotDate(Date.now()))
     .map(date => encodeSnapshot(buildPastSnapshot(date, samples, conversion.fx?.rates.EUR)));
   const holdings = samples.map(sample => sample.holding);
-  await dispatch(importBackup({ holdings, snapshots, settings, alerts: [], watchlist: [] }));
+  await dispatch(
+    importBackup({
+      holdings,
+      snapshots,
+      settings,
+      alerts: [],
+      watchlist: [],
+      listingExchanges: [],
+    }),
+  );
 }

@@ -72,11 +72,9 @@ export default function ImportPreviewSheet({
           </ListRow>
         ))}
       </RowGroup>
-      {preview.holdings.replacedCount > 0 && (
-        <ThemedText variant="labelMedium" color="statusWarning">
-          {t('backup.preview.replacesHoldings')}
-        </ThemedText>
-      )}
+      <ThemedText variant="bodySmall" color="textSecondary">
+        {t('backup.preview.keepsNewerHoldings')}
+      </ThemedText>
       {hasChanges && <ActionButton label={t('backup.preview.confirm')} onPress={onConfirm} />}
       <ActionButton
         label={t(hasChanges ? 'common.action.cancel' : 'common.action.close')}

@@ -1,4 +1,4 @@
-import { pairRefSchema } from '@goldwick/market-data';
+import { exchangeIdSchema, pairRefSchema } from '@goldwick/market-data';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
@@ -13,10 +13,11 @@ const BACKUP_VERSION = 1;
 export const MAX_BACKUP_MEGABYTES = 5;
 
 /**
- * Omits `adFree`, which belongs to the store account; `refreshMode` and `bubbleEnabled`, which need
- * permissions; and `defaultExchange`, which depends on the device's region.
+ * Omits `adFree`, which belongs to the store account; `bubbleEnabled`, which needs the overlay
+ * permission; and `defaultExchange`, which depends on the device's region.
  */
 const backupSettingsSchema = settingsSchema.pick({
+  refreshMode: true,
   classicIntervalMin: true,
   quietHours: true,
   privacyMode: true,
@@ -47,6 +48,8 @@ const backupDataSchema = z.object({
   alerts: z.array(priceAlertSchema.refine(hasValidTrigger)),
   watchlist: z.array(pairRefSchema),
   settings: backupSettingsSchema,
+  /** The exchanges whose new-listing toggle is on. */
+  listingExchanges: z.array(exchangeIdSchema),
 });
 export type BackupData = z.infer<typeof backupDataSchema>;
 
@@ -72,6 +75,7 @@ export function serializeBackup(data: BackupData, now: number): string {
     version: BACKUP_VERSION,
     exportedAt: new Date(now).toISOString(),
     settings: backupSettingsSchema.parse(data.settings),
+    listingExchanges: data.listingExchanges,
     watchlist: data.watchlist,
     alerts: data.alerts,
     holdings: data.holdings,

@@ -1,10 +1,12 @@
 // The preview and the reducers call the same functions, so an import does what its preview says.
 import { getPairId, type PairRef } from '@goldwick/market-data';
 import { MAX_ALERT_COUNT, type PriceAlert } from '../alerts/priceAlert';
-import { holdingSchema, MAX_HOLDING_COUNT, type Holding } from '../portfolio/holding';
+import { MAX_HOLDING_COUNT, type Holding } from '../portfolio/holding';
 import { getRowDate, MAX_SNAPSHOT_COUNT } from '../portfolio/snapshotRows';
 import { settingsSchema, type Settings } from '../settings';
 import { BACKUP_SETTING_NAMES, type BackupData } from './backupFile';
+
+type BackupSettings = BackupData['settings'];
 
 export type MergeCounts = {
   addedCount: number;
@@ -47,17 +49,12 @@ function mergeItems<Item>(
   return { ...counts, items: [...itemsByKey.values()] };
 }
 
-/** Parsing puts the keys in the schema's order. */
-function serializeHoldingContent(holding: Holding): string {
-  return JSON.stringify(holdingSchema.parse({ ...holding, updatedAt: 0 }));
-}
-
+/** The later edit of a holding stays, so that an old backup cannot undo a newer change. */
 export function mergeHoldingLists(current: Holding[], imported: Holding[]): MergeResult<Holding> {
   return mergeItems(current, imported, {
     getKey: holding => holding.id,
     maxCount: MAX_HOLDING_COUNT,
-    shouldReplace: (first, second) =>
-      serializeHoldingContent(first) !== serializeHoldingContent(second),
+    shouldReplace: (currentItem, importedItem) => importedItem.updatedAt > currentItem.updatedAt,
   });
 }
 
@@ -86,10 +83,16 @@ export function mergeWatchlists(
   return mergeItems<PairRef>(current, imported, { getKey: getPairId, maxCount });
 }
 
-export function countReplacedSettings(current: Settings, imported: BackupData['settings']): number {
+/** Privacy mode stays on, so that an import cannot reveal the balance on a widget. */
+export function mergeSettings(current: Settings, imported: BackupSettings): BackupSettings {
+  return { ...imported, privacyMode: current.privacyMode || imported.privacyMode };
+}
+
+export function countReplacedSettings(current: Settings, imported: BackupSettings): number {
   // Parsing puts the keys of nested values in the same order as those of `imported`.
   const settings = settingsSchema.parse(current);
+  const mergedSettings = mergeSettings(current, imported);
   return BACKUP_SETTING_NAMES.filter(
-    name => JSON.stringify(settings[name]) !== JSON.stringify(imported[name]),
+    name => JSON.stringify(settings[name]) !== JSON.stringify(mergedSettings[name]),
   ).length;
 }

@@ -6,16 +6,20 @@ import {
   type BackupData,
   type ParseFailure,
 } from '../../domain/backup/backupFile';
+import { mergeSettings } from '../../domain/backup/mergeBackup';
 import { formatSnapshotDate } from '../../domain/portfolio/snapshot';
 import { applyBackup } from '../../store/backup/applyBackupAction';
 import {
   selectBackupData,
   selectImportPreview,
+  selectNewListingExchanges,
   type ImportPreview,
 } from '../../store/backup/selectors';
+import { changeWatch } from '../../store/listings/listingsSlice';
 import { saveChange } from '../../store/persistence/saveChange';
 import type { AppThunk } from '../../store/types';
 import { armImportedAlerts } from '../alerts/armAlerts';
+import { requestNotificationPermission } from '../core/notifications';
 
 const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 
@@ -51,10 +55,25 @@ export function pickBackup(): AppThunk<Promise<PickedBackup | null>> {
   };
 }
 
-/** Saves all of `backup` in one write. When that fails, it rejects and nothing has changed. */
+function requiresNotifications({ alerts, listingExchanges, settings }: BackupData): boolean {
+  const hasActiveAlert = alerts.some(alert => alert.state === 'active');
+  return hasActiveAlert || listingExchanges.length > 0 || settings.refreshMode === 'aggressive';
+}
+
+/**
+ * Saves the lists and settings in one write, and then each listing toggle. Rejects when a write
+ * fails; a repeated call completes the import without duplicates.
+ */
 export function importBackup(backup: BackupData): AppThunk<Promise<void>> {
-  return dispatch => {
+  return async (dispatch, getState) => {
     const alerts = dispatch(armImportedAlerts(backup.alerts));
-    return dispatch(saveChange(applyBackup({ ...backup, alerts })));
+    const settings = mergeSettings(getState().settings, backup.settings);
+    await dispatch(saveChange(applyBackup({ ...backup, alerts, settings })));
+    for (const exchange of selectNewListingExchanges(getState(), backup)) {
+      await dispatch(saveChange(changeWatch({ exchange, isEnabled: true, now: Date.now() })));
+    }
+    if (requiresNotifications(backup)) {
+      await dispatch(requestNotificationPermission());
+    }
   };
 }
