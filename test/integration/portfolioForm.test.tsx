@@ -45,6 +45,15 @@ describe('the coin search', () => {
     expect(screen.getByText('Couldn’t load the coins of OKX')).toBeOnTheScreen();
   });
 
+  test('finds a fiat currency by its name', async () => {
+    await renderHoldings();
+
+    await pressControl('Add holding');
+    await fillField('Search coins', 'pound');
+
+    expect(screen.getByRole('button', { name: /GBP/ })).toBeOnTheScreen();
+  });
+
   test('adds a custom asset with a manual price', async () => {
     const app = await renderHoldings();
 
@@ -127,6 +136,18 @@ describe('a coin that is already held', () => {
     expect(app.state.holdings).toMatchObject([{ amount: '4', buyPrice: { price: '75000' } }]);
   });
 
+  test.each([
+    ['is offered for merging', 69_950, 1],
+    ['is another coin', 0.002, 0],
+  ])('%s when another exchange quotes %d', async (_title, lastPrice, offerCount) => {
+    const app = await renderHoldings([HOLDING]);
+    app.markets.okx.setTicker({ lastPrice });
+
+    await submitBitcoin('1000', '', 'OKX');
+
+    expect(screen.queryAllByText('You already hold BTC')).toHaveLength(offerCount);
+  });
+
   test('can stay separate', async () => {
     const app = await renderHoldings([HOLDING]);
 
@@ -168,4 +189,30 @@ test.each([
   await pressControl(buttonName);
 
   expect(app.state.holdings).toHaveLength(expectedCount);
+});
+
+describe('the edit form in privacy mode', () => {
+  async function openPrivateForm() {
+    const app = await startPortfolioApp([HOLDING]);
+    await app.saveSettings({ privacyMode: true });
+    await renderWithProviders(app, <ConfiguratorHoldings currency={null} />);
+    await pressControl(/•••• BTC/);
+    return app;
+  }
+
+  test('shows neither the amount nor the buy price', async () => {
+    await openPrivateForm();
+
+    expect(screen.queryAllByDisplayValue(/\d/)).toHaveLength(0);
+    expect(screen.queryAllByText(/1 BTC|60,000/)).toHaveLength(0);
+  });
+
+  test('shows them on request, and leaves privacy mode on', async () => {
+    const app = await openPrivateForm();
+
+    await pressControl('Show and edit');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1');
+    expect(app.state.settings.privacyMode).toBe(true);
+  });
 });

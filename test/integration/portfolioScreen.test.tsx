@@ -92,6 +92,36 @@ test('a depegged stablecoin gets a notice', async () => {
   expect(screen.getByText(/USDT is trading at 0.950 USD/)).toBeOnTheScreen();
 });
 
+test.each([
+  ['EUR', 1],
+  ['USDT', 0],
+])(
+  'with fiat rates of three hours ago, a total in %s has %d notices',
+  async (baseCurrency, count) => {
+    const app = await startPortfolioApp([HOLDING]);
+    const updatedAt = new Date(2027, 0, 9, 9).toISOString();
+    app.backendClient.fetchFxRates.mockResolvedValue({
+      base: 'USD',
+      rates: { EUR: 0.9 },
+      updatedAt,
+    });
+    await app.saveSettings({ baseCurrency });
+
+    await openPortfolio(app);
+
+    expect(screen.queryAllByText(/Currency rates stale since/)).toHaveLength(count);
+  },
+);
+
+test('a 24h change that includes a change since 00:00 UTC is marked as approximate', async () => {
+  const app = await startPortfolioApp([HOLDING]);
+  app.markets.binance.setTicker({ lastPrice: 75_000, change24hPct: 25, changeBasis: 'utcDay' });
+
+  await openPortfolio(app);
+
+  expect(screen.getByText('≈ +7,500.00')).toBeOnTheScreen();
+});
+
 test('an unknown rate of the base currency is named', async () => {
   const app = await startPortfolioApp([HOLDING]);
   await app.saveSettings({ baseCurrency: 'EUR' });

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@goldwick/market-data';
 import { buildHistoryPoint } from '../../mobile/src/domain/portfolio/history';
 import { decodeSnapshot } from '../../mobile/src/domain/portfolio/snapshotRows';
-import { upsertHolding } from '../../mobile/src/store/portfolio/holdingsSlice';
+import { deleteHolding, upsertHolding } from '../../mobile/src/store/portfolio/holdingsSlice';
 import { buildHolding, buildMarketAsset } from '../fixtures/holdings';
 import { startPortfolioApp } from '../portfolioTestApp';
 
@@ -121,4 +121,24 @@ test('a complete snapshot replaces a partial one within the hour', async () => {
   await runCycleAfter(app, MINUTE_MS);
 
   expect(listSnapshots(app)).toMatchObject([{ valueUsd: 70_070, missingPriceCount: 0 }]);
+});
+
+test('deleting the last holding deletes the snapshot of that day only', async () => {
+  const app = await startWithSnapshot();
+  await runCycleAfter(app, DAY_MS);
+
+  await app.saveChange(deleteHolding('BTC'));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listSnapshots(app)).toMatchObject([{ date: '2027-01-08' }]);
+});
+
+test('a corrected amount replaces the snapshot although a base rate has become stale', async () => {
+  const app = await startWithSnapshot([{ ...SOL_HOLDING, amount: '1000' }]);
+  app.markets.binance.failRequests();
+
+  await app.saveChange(upsertHolding({ ...SOL_HOLDING, amount: '10' }));
+  await runCycleAfter(app, MINUTE_MS);
+
+  expect(listSnapshots(app)).toMatchObject([{ valueUsd: 1700, usdRates: { BTC: 69_900 } }]);
 });

@@ -11,8 +11,11 @@ test('portfolio', async ({ preview, page }) => {
   await saveScreenshot(page, 'portfolio-crosshair');
   await page.getByRole('button', { name: 'Hide balance' }).click();
   await saveScreenshot(page, 'portfolio-privacy');
+  await page.getByText('•••• BTC').last().click();
+  await saveScreenshot(page, 'portfolio-privacy-form');
+  await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Show balance' }).click();
-  await page.setViewportSize({ width: 844, height: 390 });
+  await page.setViewportSize({ width: 640, height: 360 });
   await saveScreenshot(page, 'portfolio-landscape');
   await page.setViewportSize({ width: 320, height: 700 });
   await preview.setAirplaneMode(true);
@@ -67,6 +70,23 @@ test('holding form', async ({ preview, page }) => {
   await addButton.click();
   await page.getByText('1 holding has no price').waitFor();
   await saveScreenshot(page, 'portfolio-first-day-unpriced');
+});
+
+test('cash holding', async ({ preview, page }) => {
+  const addButton = page.getByRole('button', { name: 'Add holding' }).last();
+  await page.setViewportSize({ width: 360, height: 780 });
+  await preview.openPage({ link: 'portfolio' });
+  await addButton.click();
+  await page.getByLabel('Search coins').fill('euro');
+  await saveScreenshot(page, 'portfolio-cash-search-360');
+  await page.getByText('Euro', { exact: true }).click();
+  await page.getByLabel('Amount').fill('1,650,000,000');
+  await addButton.click();
+  await page.getByText('Your history starts today').waitFor();
+  await saveScreenshot(page, 'portfolio-cash-360');
+  await page.setViewportSize({ width: 412, height: 892 });
+  await page.getByRole('button', { name: 'Portfolio currency' }).click();
+  await saveScreenshot(page, 'portfolio-currency-412');
 });
 
 test('holdings in the widget configurator', async ({ launcher, page }) => {

@@ -8,10 +8,10 @@ import Card from '../common/Card';
 import CircleButton from '../common/CircleButton';
 import ThemedText from '../common/ThemedText';
 import { useFormatter } from '../hooks/storeHooks';
+import { useFittedFontSize } from '../hooks/useFittedFontSize';
+import { findAssetName } from '../prices/findAssetName';
 import AssetSelectorRow from './AssetSelectorRow';
-import { findAssetName } from './findAssetName';
 import type { AmountInput } from './parseAmountInput';
-import { useFittedFontSize } from './useFittedFontSize';
 
 type Props = {
   asset: string;

@@ -3,20 +3,21 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { POPULAR_COINS } from '../../config/coins';
-import { buildAssetSearchIndex, listConvertibleCoins } from '../../domain/calculator/assetSearch';
+import { listConvertibleCoins } from '../../domain/calculator/listConvertibleCoins';
+import { buildAssetSearchIndex } from '../../domain/pairs/assetSearch';
 import { searchSymbols } from '../../domain/pairs/searchSymbols';
 import { describeExchangeError } from '../../i18n/describeExchangeError';
 import { space } from '../../theme';
-import CardListItem from '../common/CardListItem';
 import NoticeBanner from '../common/NoticeBanner';
 import RadioRow from '../common/RadioRow';
 import SkeletonRows from '../common/SkeletonRows';
 import StatusMessage from '../common/StatusMessage';
 import { useSymbolList } from '../pairPicker/useSymbolList';
-import AssetLogo from './AssetLogo';
-import { findAssetName } from './findAssetName';
+import AssetLogo from '../prices/AssetLogo';
+import AssetResultList from '../prices/AssetResultList';
+import { findAssetName } from '../prices/findAssetName';
 
 export type AssetKind = 'crypto' | 'fiat';
 
@@ -56,34 +57,25 @@ export default function AssetPickerList({
 
   if (isLoadingCoins && (listedKind === 'crypto' || assets.length === 0)) {
     return (
-      <View style={styles.list}>
+      <View style={styles.skeleton}>
         <SkeletonRows rowCount={6} />
       </View>
     );
   }
   return (
-    <FlatList
+    <AssetResultList
       key={kind}
-      data={assets}
-      keyExtractor={asset => asset}
-      initialNumToRender={14}
-      windowSize={7}
-      removeClippedSubviews={false}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.list}
-      ListHeaderComponent={
+      assets={assets}
+      notice={
         errorKind && listedKind !== 'fiat' ? (
-          <View style={styles.banner}>
-            <NoticeBanner
-              icon={CloudOff}
-              message={describeExchangeError(t, exchange, errorKind)}
-              action={{ label: t('common.action.retry'), onPress: reloadList }}
-            />
-          </View>
-        ) : undefined
+          <NoticeBanner
+            icon={CloudOff}
+            message={describeExchangeError(t, exchange, errorKind)}
+            action={{ label: t('common.action.retry'), onPress: reloadList }}
+          />
+        ) : null
       }
-      ListEmptyComponent={
+      emptyState={
         <StatusMessage
           icon={SearchX}
           title={t('calculator.picker.noMatchTitle')}
@@ -94,22 +86,19 @@ export default function AssetPickerList({
           action={{ label: t('calculator.picker.clearSearch'), onPress: onClearQuery }}
         />
       }
-      renderItem={({ item: asset, index }) => (
-        <CardListItem isFirst={index === 0} isLast={index === assets.length - 1}>
-          <RadioRow
-            title={asset}
-            subtitle={findAssetName(t, asset)}
-            leading={<AssetLogo asset={asset} />}
-            isSelected={asset === selectedAsset}
-            onPress={() => onSelect(asset)}
-          />
-        </CardListItem>
+      renderRow={asset => (
+        <RadioRow
+          title={asset}
+          subtitle={findAssetName(t, asset)}
+          leading={<AssetLogo asset={asset} />}
+          isSelected={asset === selectedAsset}
+          onPress={() => onSelect(asset)}
+        />
       )}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, paddingBottom: space.x6, paddingHorizontal: space.gutter },
-  banner: { marginBottom: space.x3 },
+  skeleton: { paddingHorizontal: space.gutter },
 });

@@ -5,7 +5,7 @@ import { palette, radii, sizes, space } from '../../theme';
 import FocusPressable from '../common/FocusPressable';
 import ThemedIcon from '../common/ThemedIcon';
 import ThemedText from '../common/ThemedText';
-import AssetLogo from './AssetLogo';
+import AssetLogo from '../prices/AssetLogo';
 
 type Props = { title: string; asset: string; buttonLabel: string; onPress: () => void };
 

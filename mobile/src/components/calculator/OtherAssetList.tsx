@@ -16,8 +16,8 @@ import SectionHeading from '../common/SectionHeading';
 import SkeletonRows from '../common/SkeletonRows';
 import ThemedText from '../common/ThemedText';
 import { useAppSelector, useFormatter } from '../hooks/storeHooks';
-import AssetLogo from './AssetLogo';
-import { findAssetName } from './findAssetName';
+import AssetLogo from '../prices/AssetLogo';
+import { findAssetName } from '../prices/findAssetName';
 import { formatResult } from './formatResult';
 
 const LONG_RESULT_LENGTH = 18;

@@ -5,9 +5,9 @@ import { sizes, textStyles } from '../../theme';
 import Card from '../common/Card';
 import Skeleton from '../common/Skeleton';
 import ThemedText from '../common/ThemedText';
+import { useFittedFontSize } from '../hooks/useFittedFontSize';
+import { findAssetName } from '../prices/findAssetName';
 import AssetSelectorRow from './AssetSelectorRow';
-import { findAssetName } from './findAssetName';
-import { useFittedFontSize } from './useFittedFontSize';
 
 type Props = {
   asset: string;

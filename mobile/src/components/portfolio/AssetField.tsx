@@ -5,8 +5,8 @@ import { selectPriceState } from '../../store/core/selectors';
 import Card from '../common/Card';
 import ModalWindow from '../common/ModalWindow';
 import { useAppSelector, useLocalization } from '../hooks/storeHooks';
-import AssetPicker from './AssetPicker';
 import AssetRow from './AssetRow';
+import CoinPicker from './CoinPicker';
 import { describePriceSource } from './describePriceSource';
 
 type Props = {
@@ -43,7 +43,7 @@ export default function AssetField({ asset, coin, onSelect }: Props): ReactEleme
       />
       {isPickerOpen && (
         <ModalWindow animation="slide" onClose={closePicker}>
-          <AssetPicker
+          <CoinPicker
             onSelect={selectedAsset => {
               closePicker();
               onSelect(selectedAsset);

@@ -1,20 +1,22 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { findCoinName } from '../../config/coins';
 import { sizes, space } from '../../theme';
 import FocusPressable from '../common/FocusPressable';
 import ThemedIcon from '../common/ThemedIcon';
 import ThemedText from '../common/ThemedText';
-import CoinLogo from '../prices/CoinLogo';
+import AssetLogo from '../prices/AssetLogo';
+import { findAssetName } from '../prices/findAssetName';
 
 type Props = { coin: string; subtitle: string; accessibilityHint?: string; onPress: () => void };
 
 export default function AssetRow({ coin, subtitle, ...pressableProps }: Props): ReactElement {
-  const coinName = findCoinName(coin) ?? coin;
+  const { t } = useTranslation();
+  const coinName = findAssetName(t, coin) ?? coin;
   return (
     <FocusPressable {...pressableProps} style={styles.row}>
-      <CoinLogo coin={coin} />
+      <AssetLogo asset={coin} />
       <View style={styles.texts}>
         <ThemedText weight="bold" numberOfLines={1}>
           {coin}

@@ -30,6 +30,7 @@ export default function BalanceCard({ valuation, isLoading }: Props): ReactEleme
   const { formatValue, formatChange, getColor } = useAmountFormatter();
   const isPrivacyModeOn = useAppSelector(state => state.settings.privacyMode);
   const isStale = useHasStaleTicker(tickers);
+  const isChangeApproximate = tickers.some(({ changeBasis }) => changeBasis === 'utcDay');
   const pnlLabel = t(totalPnl?.lt(0) ? 'portfolio.loss' : 'portfolio.profit');
   return (
     <Card variant="headline" style={styles.card}>
@@ -63,6 +64,7 @@ export default function BalanceCard({ valuation, isLoading }: Props): ReactEleme
               variant="labelMedium"
               color={isStale ? 'textSecondary' : getColor(change24h)}
             >
+              {isChangeApproximate && '≈ '}
               {formatChange(change24h)}
             </ThemedText>
             <ChangeBadge changePct={change24hPct} variant="tinted" isStale={isStale} />

@@ -3,10 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { sizes, space } from '../../theme';
+import BottomSheet from '../common/BottomSheet';
 import FocusPressable from '../common/FocusPressable';
-import OptionSheet from '../common/OptionSheet';
+import RadioRow from '../common/RadioRow';
+import RowGroup from '../common/RowGroup';
 import ThemedIcon from '../common/ThemedIcon';
 import ThemedText from '../common/ThemedText';
+import AssetLogo from '../prices/AssetLogo';
+import { findAssetName } from '../prices/findAssetName';
 
 type Props<Currency> = {
   label: string;
@@ -23,6 +27,12 @@ export default function CurrencyButton<Currency extends string>({
 }: Props<Currency>): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function selectCurrency(option: Currency): void {
+    onSelect(option);
+    setIsSheetOpen(false);
+  }
+
   return (
     <>
       <FocusPressable
@@ -36,13 +46,20 @@ export default function CurrencyButton<Currency extends string>({
         <ThemedIcon icon={ChevronDown} color="accent" size={sizes.iconSmall} />
       </FocusPressable>
       {isSheetOpen && (
-        <OptionSheet
-          title={label}
-          options={currencies.map(value => ({ value, label: value }))}
-          selectedValue={currency}
-          onSelect={onSelect}
-          onClose={() => setIsSheetOpen(false)}
-        />
+        <BottomSheet title={label} onClose={() => setIsSheetOpen(false)}>
+          <RowGroup>
+            {currencies.map(option => (
+              <RadioRow
+                key={option}
+                title={option}
+                subtitle={findAssetName(t, option)}
+                leading={<AssetLogo asset={option} />}
+                isSelected={option === currency}
+                onPress={() => selectCurrency(option)}
+              />
+            ))}
+          </RowGroup>
+        </BottomSheet>
       )}
     </>
   );

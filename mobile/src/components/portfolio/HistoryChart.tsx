@@ -64,6 +64,7 @@ export default function HistoryChart({
       onActivate: handleDrag,
       onUpdate: handleDrag,
       activeOffsetX: [-PAN_THRESHOLD, PAN_THRESHOLD],
+      failOffsetY: [-PAN_THRESHOLD, PAN_THRESHOLD],
     }),
     usePanGesture({
       onActivate: handleDrag,

@@ -17,7 +17,7 @@ import ValuePreview from './ValuePreview';
 type Props = { editor: HoldingEditor; asset: Asset };
 
 export default function HoldingFields({ editor, asset }: Props): ReactElement {
-  const { control } = editor.form;
+  const { control, setFocus } = editor.form;
   const { t, formatter } = useLocalization();
   const { isTv } = useServices().device;
   const fields = useWatch({ control, compute: values => values });
@@ -29,6 +29,7 @@ export default function HoldingFields({ editor, asset }: Props): ReactElement {
   const coin = isCustom ? fields.name.trim() : asset.coin;
   const lacksMarketPrice = status === 'unavailable' || status === 'unpriced';
   const hasManualPrice = Boolean(editor.savedHolding?.manualPrice) || fields.manualPrice !== '';
+  const showsManualPrice = lacksMarketPrice || hasManualPrice;
   const hasInitialFocus = !isTv && !editor.savedHolding;
   return (
     <>
@@ -47,6 +48,9 @@ export default function HoldingFields({ editor, asset }: Props): ReactElement {
               error={fieldState.error?.message}
               autoCorrect={false}
               autoFocus={hasInitialFocus && asset.coin === ''}
+              enterKeyHint="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => setFocus('amount')}
             />
           )}
         />
@@ -68,11 +72,14 @@ export default function HoldingFields({ editor, asset }: Props): ReactElement {
             autoFocus={hasInitialFocus && asset.coin !== ''}
             inputMode="decimal"
             placeholder="0"
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus(showsManualPrice ? 'manualPrice' : 'buyPrice')}
             trailing={!isCustom && <ThemedText color="textSecondary">{coin}</ThemedText>}
           />
         )}
       />
-      {(lacksMarketPrice || hasManualPrice) && <UnitPriceField control={control} kind="manual" />}
+      {showsManualPrice && <UnitPriceField control={control} kind="manual" />}
       <UnitPriceField control={control} kind="buy" />
       <ValuePreview
         draft={{

@@ -1,11 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Eye from 'lucide-react-native/icons/eye';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { MAX_HOLDING_COUNT, type Holding } from '../../domain/portfolio/holding';
 import { findMergeTarget } from '../../domain/portfolio/mergeHoldings';
 import { deleteHolding, upsertHolding } from '../../store/portfolio/holdingsSlice';
+import { selectMergeCandidates } from '../../store/portfolio/selectMergeCandidates';
 import { selectHoldings } from '../../store/portfolio/selectors';
 import ActionButton from '../common/ActionButton';
 import CircleButton from '../common/CircleButton';
@@ -17,8 +20,9 @@ import ScreenScrollView from '../common/ScreenScrollView';
 import { useAppSelector } from '../hooks/storeHooks';
 import { useSaveChange } from '../hooks/useSaveChange';
 import { useSnackbar } from '../hooks/useSnackbar';
-import AssetPicker from './AssetPicker';
+import CoinPicker from './CoinPicker';
 import HoldingFields from './HoldingFields';
+import MaskedHoldingFields from './MaskedHoldingFields';
 import MergeSheet, { type MergeOffer } from './MergeSheet';
 import type { HoldingEditor } from './useHoldingEditor';
 
@@ -36,14 +40,19 @@ export default function HoldingForm({ editor, onCancel, onDone }: Props): ReactE
   const { t } = useTranslation();
   const saveChange = useSaveChange();
   const showSnackbar = useSnackbar();
-  const otherHoldings = useAppSelector(selectHoldings).filter(({ id }) => id !== holdingId);
+  const isOtherHolding = ({ id }: Holding): boolean => id !== holdingId;
+  const otherHoldings = useAppSelector(selectHoldings).filter(isOtherHolding);
+  const candidates = useAppSelector(state => selectMergeCandidates(state, asset), shallowEqual);
+  const isPrivacyModeOn = useAppSelector(state => state.settings.privacyMode);
+  const [isRevealed, setIsRevealed] = useState(!savedHolding);
   const [mergeOffer, setMergeOffer] = useState<MergeOffer | null>(null);
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   const isLimitReached = otherHoldings.length >= MAX_HOLDING_COUNT;
+  const isMasked = isPrivacyModeOn && !isRevealed;
   const limitMessage = t('portfolio.form.limit', { max: MAX_HOLDING_COUNT });
 
   if (!asset) {
-    return <AssetPicker onSelect={editor.selectAsset} onClose={onCancel} />;
+    return <CoinPicker onSelect={editor.selectAsset} onClose={onCancel} />;
   }
 
   async function saveAndClose(
@@ -68,7 +77,7 @@ export default function HoldingForm({ editor, onCancel, onDone }: Props): ReactE
       createdAt: savedHolding?.createdAt ?? now,
       updatedAt: now,
     };
-    const target = findMergeTarget(otherHoldings, holding.asset);
+    const target = findMergeTarget(candidates.filter(isOtherHolding), holding.asset);
     if (savedHolding) {
       await saveAndClose(upsertHolding(holding), t('portfolio.form.saved'));
     } else if (target) {
@@ -84,11 +93,19 @@ export default function HoldingForm({ editor, onCancel, onDone }: Props): ReactE
   return (
     <ScreenLayout
       footer={
-        <ActionButton
-          label={t(savedHolding ? 'common.action.save' : 'portfolio.addHolding')}
-          isBusy={form.formState.isSubmitting}
-          onPress={submitForm}
-        />
+        isMasked ? (
+          <ActionButton
+            icon={Eye}
+            label={t('portfolio.form.showAmounts')}
+            onPress={() => setIsRevealed(true)}
+          />
+        ) : (
+          <ActionButton
+            label={t(savedHolding ? 'common.action.save' : 'portfolio.addHolding')}
+            isBusy={form.formState.isSubmitting}
+            onPress={submitForm}
+          />
+        )
       }
     >
       <ScreenHeader
@@ -106,7 +123,11 @@ export default function HoldingForm({ editor, onCancel, onDone }: Props): ReactE
       </ScreenHeader>
       <ScreenScrollView>
         {isLimitReached && <NoticeBanner icon={CircleAlert} message={limitMessage} />}
-        <HoldingFields editor={editor} asset={asset} />
+        {isMasked ? (
+          <MaskedHoldingFields asset={asset} />
+        ) : (
+          <HoldingFields editor={editor} asset={asset} />
+        )}
       </ScreenScrollView>
       {mergeOffer && (
         <MergeSheet

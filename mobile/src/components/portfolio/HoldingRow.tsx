@@ -10,7 +10,7 @@ import FocusPressable from '../common/FocusPressable';
 import Skeleton from '../common/Skeleton';
 import ThemedText from '../common/ThemedText';
 import { useAppSelector } from '../hooks/storeHooks';
-import CoinLogo from '../prices/CoinLogo';
+import AssetLogo from '../prices/AssetLogo';
 import { describePriceSource } from './describePriceSource';
 import { useAmountFormatter } from './useAmountFormatter';
 import { useHasStaleTicker } from './useHasStaleTicker';
@@ -33,7 +33,7 @@ export default function HoldingRow({ valuation, currency, onPress }: Props): Rea
     : describePriceSource(t, asset);
   return (
     <FocusPressable onPress={() => onPress(holding)} style={styles.row}>
-      <CoinLogo coin={asset.coin} />
+      <AssetLogo asset={asset.coin} />
       <View style={styles.names}>
         <ThemedText weight="bold" numberOfLines={2}>
           {asset.coin}

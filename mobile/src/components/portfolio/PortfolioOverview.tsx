@@ -1,6 +1,5 @@
 import { isFiatCurrency } from '@goldwick/market-data';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import {
   listHoldingCurrencies,
@@ -8,7 +7,6 @@ import {
   type Holding,
 } from '../../domain/portfolio/holding';
 import type { PortfolioValuation } from '../../domain/portfolio/valuePortfolio';
-import { getDepeggedUsdPrice, requiresReferenceTicker } from '../../domain/prices/conversion';
 import {
   selectAssetStatus,
   selectHasUsdRate,
@@ -16,30 +14,16 @@ import {
 } from '../../store/portfolio/selectors';
 import NoticeBanner from '../common/NoticeBanner';
 import { useAppSelector, useLocalization } from '../hooks/storeHooks';
+import DepegBanners from '../prices/DepegBanners';
 import PriceStatusBanner from '../prices/PriceStatusBanner';
+import StaleFxBanner from '../prices/StaleFxBanner';
 import BalanceCard from './BalanceCard';
-
-const DEPEG_PRICE_DECIMALS = 3;
 
 type Props = {
   valuation: PortfolioValuation;
   onRetry: () => void;
   onEditHolding: (holding: Holding) => void;
 };
-
-function isStablecoin(currency: string): boolean {
-  return !isFiatCurrency(currency) && !requiresReferenceTicker(currency);
-}
-
-function DepegBanner({ coin }: { coin: string }): ReactElement | null {
-  const { t, formatter } = useLocalization();
-  const usdPrice = useAppSelector(state => getDepeggedUsdPrice(coin, state.conversion.fx));
-  if (usdPrice === null) {
-    return null;
-  }
-  const price = formatter.formatFixed(usdPrice, DEPEG_PRICE_DECIMALS);
-  return <NoticeBanner icon={TriangleAlert} message={t('portfolio.depegged', { coin, price })} />;
-}
 
 /** The total with its history, below the notices that qualify it. */
 export default function PortfolioOverview({
@@ -55,16 +39,16 @@ export default function PortfolioOverview({
   );
   const hasBaseRate = useAppSelector(state => selectHasUsdRate(state, valuation.currency));
   const [firstUnpricedHolding] = unpricedHoldings;
-  const currencies = new Set([valuation.currency, ...listHoldingCurrencies(holdings)]);
+  const currencies = [valuation.currency, ...listHoldingCurrencies(holdings)];
+  const usesFiatRate = currencies.some(currency => currency !== 'USD' && isFiatCurrency(currency));
   return (
     <>
       <PriceStatusBanner
         pairs={[...listHoldingPairs(unpricedHoldings), ...valuation.tickers]}
         onRetry={onRetry}
       />
-      {[...currencies].filter(isStablecoin).map(coin => (
-        <DepegBanner key={coin} coin={coin} />
-      ))}
+      {usesFiatRate && <StaleFxBanner onRetry={onRetry} />}
+      <DepegBanners assets={currencies} />
       {firstUnpricedHolding && !isLoading && !hasBaseRate && (
         <NoticeBanner
           icon={CircleAlert}

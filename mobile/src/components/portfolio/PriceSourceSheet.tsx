@@ -1,8 +1,7 @@
 import type { PairRef } from '@goldwick/market-data';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CatalogEntry } from '../../domain/portfolio/coinCatalog';
-import { listAssetPairs, type Asset } from '../../domain/portfolio/holding';
+import type { Asset } from '../../domain/portfolio/holding';
 import BottomSheet from '../common/BottomSheet';
 import RowGroup from '../common/RowGroup';
 import ThemedText from '../common/ThemedText';
@@ -11,17 +10,20 @@ import PairRow from '../prices/PairRow';
 import PriceWithChange from '../prices/PriceWithChange';
 import { useRowPrice } from '../prices/useRowPrice';
 
-type Props = { entry: CatalogEntry; onSelect: (asset: Asset) => void; onClose: () => void };
+type Props = {
+  coin: string;
+  pairs: PairRef[];
+  onSelect: (asset: Asset) => void;
+  onClose: () => void;
+};
 
 function LivePrice({ pair }: { pair: PairRef }): ReactElement {
   return <PriceWithChange {...useRowPrice(pair)} />;
 }
 
 /** Shows the price on each exchange, which tells apart two coins that share a symbol. */
-export default function PriceSourceSheet({ entry, onSelect, onClose }: Props): ReactElement {
+export default function PriceSourceSheet({ coin, pairs, onSelect, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const coin = entry.base;
-  const pairs = listAssetPairs(entry.assets);
   usePricePolling({ pairs });
   return (
     <BottomSheet title={t('portfolio.search.exchangeTitle', { coin })} onClose={onClose}>

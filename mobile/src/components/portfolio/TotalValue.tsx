@@ -1,22 +1,15 @@
-import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { textStyles } from '../../theme';
-import { estimateNumberWidth } from '../charts/estimateNumberWidth';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import ThemedText from '../common/ThemedText';
+import { useFittedFontSize } from '../hooks/useFittedFontSize';
 
 type Props = { text: string; isMuted: boolean };
 
 /** A headline figure that shrinks to fit the width. */
 export default function TotalValue({ text, isMuted }: Props): ReactElement {
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const [width, setWidth] = useState(windowWidth);
-  const fittingSize = Math.floor(width / estimateNumberWidth(text, fontScale));
-  const fontSize = Math.max(
-    textStyles.bodyMedium.fontSize,
-    Math.min(textStyles.displayLarge.fontSize, fittingSize),
-  );
+  const { fontSize, onLayout } = useFittedFontSize(text);
   return (
-    <View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+    <View onLayout={onLayout}>
       <ThemedText
         testID="total-value"
         variant="displayLarge"

@@ -1,14 +1,18 @@
 import { EXCHANGE_IDS, type ExchangeId } from '@goldwick/market-data';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { findCoinName, POPULAR_COINS } from '../../config/coins';
-import { buildSymbolSearchIndex, type SymbolSearchIndex } from '../../domain/pairs/searchSymbols';
-import { buildCoinCatalog, type CatalogEntry } from '../../domain/portfolio/coinCatalog';
+import { useTranslation } from 'react-i18next';
+import { POPULAR_COINS } from '../../config/coins';
+import { buildAssetSearchIndex, sortAssets } from '../../domain/pairs/assetSearch';
+import type { SymbolSearchIndex } from '../../domain/pairs/searchSymbols';
+import { buildCoinCatalog, type CoinCatalog } from '../../domain/portfolio/coinCatalog';
 import { selectDefaultExchange } from '../../store/core/selectors';
 import { loadSymbols } from '../../tasks/refresh/symbolLists';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { findAssetName } from '../prices/findAssetName';
 
-type CoinCatalog = {
-  searchIndex: SymbolSearchIndex<CatalogEntry>;
+type CoinCatalogState = {
+  catalog: CoinCatalog;
+  searchIndex: SymbolSearchIndex<string>;
   loadingExchanges: ExchangeId[];
   /** The exchanges whose request failed, and that have no stored list. */
   failedExchanges: ExchangeId[];
@@ -16,7 +20,8 @@ type CoinCatalog = {
 };
 
 /** Loads the symbols of all exchanges. The index grows as each list arrives. */
-export function useCoinCatalog(): CoinCatalog {
+export function useCoinCatalog(): CoinCatalogState {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const lists = useAppSelector(state => state.symbols);
   const defaultExchange = useAppSelector(selectDefaultExchange);
@@ -32,20 +37,20 @@ export function useCoinCatalog(): CoinCatalog {
   }, [dispatch]);
   useEffect(loadLists, [loadLists]);
 
-  const searchIndex = useMemo(() => {
+  const catalog = useMemo(() => {
     const exchanges = [...new Set([defaultExchange, ...EXCHANGE_IDS])];
-    const catalog = buildCoinCatalog(
+    return buildCoinCatalog(
       exchanges.map(exchange => ({ exchange, symbols: lists[exchange]?.symbols ?? [] })),
     );
-    return buildSymbolSearchIndex(catalog, {
-      popularCoins: POPULAR_COINS,
-      preferredQuotes: [],
-      findCoinName,
-    });
   }, [defaultExchange, lists]);
+  const searchIndex = useMemo(() => {
+    const coins = sortAssets(catalog.keys(), POPULAR_COINS);
+    return buildAssetSearchIndex(coins, coin => findAssetName(t, coin));
+  }, [catalog, t]);
 
   const missingExchanges = EXCHANGE_IDS.filter(exchange => !lists[exchange]);
   return {
+    catalog,
     searchIndex,
     loadingExchanges: missingExchanges.filter(exchange => !rejectedExchanges.includes(exchange)),
     failedExchanges: missingExchanges.filter(exchange => rejectedExchanges.includes(exchange)),

@@ -6,7 +6,7 @@ function findAssets(coin, quotesByExchange) {
     exchange,
     symbols: quotes.map(quote => buildPairRef({ base: coin, quote })),
   }));
-  return buildCoinCatalog(lists).find(entry => entry.base === coin).assets;
+  return buildCoinCatalog(lists).get(coin);
 }
 
 test('offers the pair with the most direct route to USD on each exchange', () => {

@@ -10,11 +10,8 @@ import { PRICE_CURRENCIES, type Asset } from './holding';
 
 const CROSS_QUOTES = ['BTC', 'ETH', 'EUR'];
 
-/** One search result. It is a `SymbolInfo` without a quote, so that `searchSymbols` can rank it. */
-export type CatalogEntry = SymbolInfo & {
-  /** One per exchange that trades the coin, or the single asset of a currency. */
-  assets: Asset[];
-};
+/** Maps a coin to one asset per exchange that trades it, and a currency to its single asset. */
+export type CoinCatalog = ReadonlyMap<string, Asset[]>;
 
 type ExchangeSymbols = { exchange: ExchangeId; symbols: readonly SymbolInfo[] };
 
@@ -34,7 +31,7 @@ function listPricingPairs({ exchange, symbols }: ExchangeSymbols): PairRef[] {
 }
 
 /** Returns every coin of `lists` once, with its exchanges in the order of `lists`, and the currencies. */
-export function buildCoinCatalog(lists: readonly ExchangeSymbols[]): CatalogEntry[] {
+export function buildCoinCatalog(lists: readonly ExchangeSymbols[]): CoinCatalog {
   const currencyAssets = PRICE_CURRENCIES.filter(coin => !requiresReferenceTicker(coin)).map(
     (coin): Asset => ({ kind: 'currency', coin }),
   );
@@ -46,11 +43,5 @@ export function buildCoinCatalog(lists: readonly ExchangeSymbols[]): CatalogEntr
   for (const asset of [...currencyAssets, ...marketAssets]) {
     assetsByCoin.set(asset.coin, [...(assetsByCoin.get(asset.coin) ?? []), asset]);
   }
-  return [...assetsByCoin].map(([coin, assets]) => ({
-    symbol: coin,
-    base: coin,
-    quote: '',
-    priceDecimals: 0,
-    assets,
-  }));
+  return assetsByCoin;
 }

@@ -2,12 +2,22 @@ import Big from 'big.js';
 import type { Asset, Holding, UnitPrice } from './holding';
 
 const AVERAGE_PRICE_DIGIT_COUNT = 12;
+/** Above the spread of one coin between two exchanges. */
+const MAX_PRICE_RATIO = 1.25;
 
 /** Only `averaged` gives the merged holding a buy price. */
 type MergeOutcome = 'averaged' | 'noPrices' | 'missingPrice' | 'differentCurrencies';
 
 function getExchange(asset: Asset): string | null {
   return asset.kind === 'market' ? asset.pair.exchange : null;
+}
+
+/** Exchanges reuse a symbol for different coins, which only their prices distinguish. */
+export function canBeSameCoin(firstPrice: number | null, secondPrice: number | null): boolean {
+  if (firstPrice === null || secondPrice === null) {
+    return true;
+  }
+  return Math.max(firstPrice, secondPrice) <= MAX_PRICE_RATIO * Math.min(firstPrice, secondPrice);
 }
 
 /** Returns a holding of the same coin, preferring one on the same exchange. */

@@ -65,11 +65,15 @@ export function buildSnapshot(
   };
 }
 
-/** False when `candidate` lacks more prices than `saved`, or lacks one of its rates. */
-export function canReplaceSnapshot(saved: Snapshot | null, candidate: Snapshot): boolean {
-  return (
-    saved === null ||
-    (candidate.missingPriceCount <= saved.missingPriceCount &&
-      BASE_CURRENCIES.every(code => code in candidate.usdRates || !(code in saved.usdRates)))
-  );
+/** Returns `saved` when `live` lacks more prices. A rate that `live` lacks keeps its saved value. */
+export function mergeSnapshots(saved: Snapshot, live: Snapshot): Snapshot {
+  if (live.missingPriceCount > saved.missingPriceCount) {
+    return saved;
+  }
+  return { ...live, usdRates: { ...saved.usdRates, ...live.usdRates } };
+}
+
+export function isMoreComplete(candidate: Snapshot, saved: Snapshot): boolean {
+  const hasNewRate = Object.keys(candidate.usdRates).some(code => !(code in saved.usdRates));
+  return hasNewRate || candidate.missingPriceCount < saved.missingPriceCount;
 }

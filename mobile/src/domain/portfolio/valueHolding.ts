@@ -1,12 +1,11 @@
 import { getPairId, type Pair } from '@goldwick/market-data';
 import Big from 'big.js';
-import {
-  convertAmount,
-  getConversionRate,
-  type ConversionData,
-  type ConversionRate,
-} from '../prices/conversion';
+import { getConversionRate, type ConversionData } from '../prices/conversion';
+import { convertPrecisely } from '../prices/convertPrecisely';
 import type { Asset, Holding } from './holding';
+
+/** The precision of the floating-point prices that a rate comes from. */
+const FACTOR_DIGIT_COUNT = 16;
 
 export type PortfolioPrices = {
   /** The cached ticker of each held pair that is still trading. */
@@ -36,7 +35,8 @@ type Quote = {
   isManual?: boolean;
 };
 
-type Conversion = { rate: ConversionRate; tickers: Pair[] };
+/** `factor` is the rate as one number, because a big.js division per holding dominates the time. */
+type Conversion = { factor: Big; changeRatio: number; tickers: Pair[] };
 
 const UNPRICED = { value: null, pnl: null, changeRatio: null, isManuallyPriced: false };
 
@@ -55,15 +55,22 @@ function findMarketQuote(asset: Asset, currency: string, prices: PortfolioPrices
 
 function findConversion(from: string, to: string, data: ConversionData): Conversion | null {
   const rate = getConversionRate(from, to, data);
+  if (!rate) {
+    return null;
+  }
   const assets = from === to ? [] : [from, to];
-  return rate && { rate, tickers: assets.flatMap(asset => data.referenceTickers[asset] ?? []) };
+  return {
+    factor: convertPrecisely(new Big(1), rate).prec(FACTOR_DIGIT_COUNT),
+    changeRatio: rate.changeRatio,
+    tickers: assets.flatMap(asset => data.referenceTickers[asset] ?? []),
+  };
 }
 
-function computeChangeRatio({ changePct }: Quote, rate: ConversionRate): number | null {
+function computeChangeRatio({ changePct }: Quote, conversion: Conversion): number | null {
   if (changePct === null) {
     return null;
   }
-  const ratio = (1 + changePct / 100) * rate.changeRatio;
+  const ratio = (1 + changePct / 100) * conversion.changeRatio;
   // An exchange can round a collapse to -100%, from which no earlier value follows.
   return ratio > 0 && Number.isFinite(ratio) ? ratio : null;
 }
@@ -92,7 +99,7 @@ export function createHoldingValuator(
 
   function computeCost({ amount, buyPrice }: Holding): Big | null {
     const conversion = buyPrice && getConversion(buyPrice.currency);
-    return conversion && convertAmount(new Big(amount).times(buyPrice.price), conversion.rate);
+    return conversion && new Big(amount).times(buyPrice.price).times(conversion.factor);
   }
 
   return holding => {
@@ -101,13 +108,13 @@ export function createHoldingValuator(
     if (!conversion) {
       return { ...UNPRICED, holding, tickers: [] };
     }
-    const value = convertAmount(new Big(holding.amount).times(quote.price), conversion.rate);
+    const value = new Big(holding.amount).times(quote.price).times(conversion.factor);
     const cost = computeCost(holding);
     return {
       holding,
       value,
       pnl: cost && value.minus(cost),
-      changeRatio: computeChangeRatio(quote, conversion.rate),
+      changeRatio: computeChangeRatio(quote, conversion),
       isManuallyPriced: quote.isManual ?? false,
       tickers: quote.ticker ? [quote.ticker, ...conversion.tickers] : conversion.tickers,
     };

@@ -6,7 +6,6 @@ import AmountCard from '../../components/calculator/AmountCard';
 import AmountShortcuts from '../../components/calculator/AmountShortcuts';
 import AssetPicker from '../../components/calculator/AssetPicker';
 import { formatResult } from '../../components/calculator/formatResult';
-import FxNotices from '../../components/calculator/FxNotices';
 import OtherAssetList from '../../components/calculator/OtherAssetList';
 import { parseAmountInput } from '../../components/calculator/parseAmountInput';
 import RateCard from '../../components/calculator/RateCard';
@@ -20,7 +19,9 @@ import ScreenScrollView from '../../components/common/ScreenScrollView';
 import { useAppDispatch, useAppSelector, useLocalization } from '../../components/hooks/storeHooks';
 import { useHasTwoColumns } from '../../components/hooks/useHasTwoColumns';
 import { usePullToRefresh } from '../../components/hooks/usePullToRefresh';
+import DepegBanners from '../../components/prices/DepegBanners';
 import PriceStatusBanner from '../../components/prices/PriceStatusBanner';
+import StaleFxBanner from '../../components/prices/StaleFxBanner';
 import type { StackScreenProps } from '../../config/routes';
 import {
   replaceAsset,
@@ -94,12 +95,8 @@ export default function CalculatorScreen({
             <AmountShortcuts asset={fromAsset} amount={input.amount} onSelect={setAmountText} />
           </View>
           <View style={columnStyle}>
-            {hasRefreshed && (
-              <FxNotices
-                assets={[...assets, ...pairs.map(pair => pair.quote)]}
-                onRetry={refreshRates}
-              />
-            )}
+            {hasRefreshed && <StaleFxBanner onRetry={refreshRates} />}
+            <DepegBanners assets={[...assets, ...pairs.map(pair => pair.quote)]} />
             <RateCard
               fromAsset={fromAsset}
               toAsset={toAsset}

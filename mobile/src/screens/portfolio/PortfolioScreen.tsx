@@ -3,7 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import AdFooter from '../../components/common/AdFooter';
 import CardListItem from '../../components/common/CardListItem';
 import CircleButton from '../../components/common/CircleButton';
@@ -11,8 +11,10 @@ import ScreenHeader from '../../components/common/ScreenHeader';
 import ScreenLayout from '../../components/common/ScreenLayout';
 import ScreenScrollView from '../../components/common/ScreenScrollView';
 import SectionHeading from '../../components/common/SectionHeading';
+import SidePanelLayout from '../../components/common/SidePanelLayout';
 import StatusMessage from '../../components/common/StatusMessage';
 import { useAppDispatch, useAppSelector } from '../../components/hooks/storeHooks';
+import { useHasTwoColumns } from '../../components/hooks/useHasTwoColumns';
 import { usePolling } from '../../components/hooks/usePolling';
 import { SCREEN_POLLING_INTERVAL_MS } from '../../components/hooks/usePricePolling';
 import { usePullToRefresh } from '../../components/hooks/usePullToRefresh';
@@ -26,13 +28,11 @@ import { selectValuation } from '../../store/portfolio/selectors';
 import { refreshPortfolio } from '../../tasks/portfolio/refreshPortfolio';
 import { space } from '../../theme';
 
-const TWO_COLUMN_MIN_WIDTH = 720;
-
 export default function PortfolioScreen({ navigation }: TabScreenProps<'Portfolio'>): ReactElement {
   const { t } = useTranslation();
   const { isTv } = useServices().device;
   const dispatch = useAppDispatch();
-  const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH;
+  const hasTwoColumns = useHasTwoColumns();
   const valuation = useAppSelector(state => selectValuation(state));
   const { holdings, currency } = valuation;
   usePolling(refreshPortfolio(), SCREEN_POLLING_INTERVAL_MS);
@@ -77,43 +77,35 @@ export default function PortfolioScreen({ navigation }: TabScreenProps<'Portfoli
         )}
         <CircleButton icon={Plus} {...addAction} />
       </ScreenHeader>
-      <View style={styles.columns}>
-        {hasTwoColumns && (
-          <View style={styles.column}>
-            <ScreenScrollView contentContainerStyle={styles.overview}>{overview}</ScreenScrollView>
-          </View>
-        )}
-        <View style={styles.column}>
-          <FlatList
-            data={holdings}
-            keyExtractor={item => item.holding.id}
-            refreshControl={refreshControl}
-            windowSize={5}
-            contentContainerStyle={styles.list}
-            ListHeaderComponent={
-              <View style={styles.listHeader}>
-                {!hasTwoColumns && overview}
-                <AllocationCard valuation={valuation} />
-                <SectionHeading title={t('portfolio.holdings')} />
-              </View>
-            }
-            ListFooterComponent={<AdFooter placement="portfolio" />}
-            renderItem={({ item, index }) => (
-              <CardListItem isFirst={index === 0} isLast={index === holdings.length - 1}>
-                <HoldingRow valuation={item} currency={currency} onPress={editHolding} />
-              </CardListItem>
-            )}
-          />
-        </View>
-      </View>
+      <SidePanelLayout panel={hasTwoColumns ? overview : null}>
+        <FlatList
+          data={holdings}
+          keyExtractor={item => item.holding.id}
+          refreshControl={refreshControl}
+          windowSize={5}
+          // The D-pad cannot move focus to a row that Android has detached.
+          removeClippedSubviews={false}
+          contentContainerStyle={styles.list}
+          ListHeaderComponent={
+            <View style={styles.listHeader}>
+              {!hasTwoColumns && overview}
+              <AllocationCard valuation={valuation} />
+              <SectionHeading title={t('portfolio.holdings')} />
+            </View>
+          }
+          ListFooterComponent={<AdFooter placement="portfolio" />}
+          renderItem={({ item, index }) => (
+            <CardListItem isFirst={index === 0} isLast={index === holdings.length - 1}>
+              <HoldingRow valuation={item} currency={currency} onPress={editHolding} />
+            </CardListItem>
+          )}
+        />
+      </SidePanelLayout>
     </ScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row' },
-  column: { flex: 1 },
-  overview: { paddingRight: 0 },
   list: { paddingBottom: space.x4, paddingHorizontal: space.gutter },
   listHeader: { gap: space.x3, marginBottom: space.x2 },
 });

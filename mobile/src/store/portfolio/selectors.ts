@@ -5,8 +5,8 @@ import { listHoldingPairs, type Asset, type Holding } from '../../domain/portfol
 import { SNAPSHOT_MAX_PRICE_AGE_MS } from '../../domain/portfolio/refreshIntervals';
 import {
   buildSnapshot,
-  canReplaceSnapshot,
   formatSnapshotDate,
+  mergeSnapshots,
   SNAPSHOT_CURRENCY,
   type Snapshot,
 } from '../../domain/portfolio/snapshot';
@@ -54,7 +54,7 @@ export function selectHoldings(state: RootState): Holding[] {
   return state.holdings;
 }
 
-const selectPortfolioPrices = createSelector(
+export const selectPortfolioPrices = createSelector(
   [selectHoldings, (state: RootState) => state.prices, selectConversionData],
   buildPortfolioPrices,
 );
@@ -95,7 +95,7 @@ export function selectHasUsdRate(state: RootState, currency: string): boolean {
 }
 
 /** Returns the snapshot that the cached prices give at `now`, whether or not it is saved. */
-export function selectLiveSnapshot(state: RootState, now: number): Snapshot | null {
+function selectLiveSnapshot(state: RootState, now: number): Snapshot | null {
   const isStale = (ticker: Pair): boolean =>
     isPriceStale(selectPriceState(state, ticker), now, SNAPSHOT_MAX_PRICE_AGE_MS);
   const { conversionData } = selectPortfolioPrices(state);
@@ -107,9 +107,9 @@ export const selectSavedSnapshot = createSelector(
   findSnapshot,
 );
 
-/** The end of the history chart: the live figures, unless today's saved ones are more complete. */
+/** Returns the live figures, unless today's saved ones are more complete. */
 export function selectTodaySnapshot(state: RootState, now: number): Snapshot | null {
   const saved = selectSavedSnapshot(state, formatSnapshotDate(now));
   const live = selectLiveSnapshot(state, now);
-  return live && canReplaceSnapshot(saved, live) ? live : saved;
+  return saved && live ? mergeSnapshots(saved, live) : (live ?? saved);
 }

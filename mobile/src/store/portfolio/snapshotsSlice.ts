@@ -2,7 +2,7 @@ import { createSlice, isAnyOf, original, type PayloadAction } from '@reduxjs/too
 import { z } from 'zod';
 import { mergeSnapshotRows } from '../../domain/backup/mergeBackup';
 import type { Snapshot } from '../../domain/portfolio/snapshot';
-import { upsertSnapshotRow } from '../../domain/portfolio/snapshotRows';
+import { getRowDate, upsertSnapshotRow } from '../../domain/portfolio/snapshotRows';
 import { applyBackup } from '../backup/applyBackupAction';
 import { persistSlice } from '../persistence/persistSlice';
 import { deleteHolding, upsertHolding } from './holdingsSlice';
@@ -27,6 +27,10 @@ const slice = createSlice({
       rows: upsertSnapshotRow(original(rows) ?? rows, payload.snapshot),
       savedAt: payload.savedAt,
     }),
+    deleteSnapshot: ({ rows }, { payload: date }: PayloadAction<string>) => ({
+      rows: (original(rows) ?? rows).filter(row => getRowDate(row) !== date),
+      savedAt: null,
+    }),
   },
   extraReducers: builder =>
     builder
@@ -44,4 +48,4 @@ export const snapshotsSlice = persistSlice(slice, {
   version: 1,
   schema: snapshotsSchema,
 });
-export const { upsertSnapshot } = slice.actions;
+export const { upsertSnapshot, deleteSnapshot } = slice.actions;

@@ -3,10 +3,13 @@ import { BASE_CURRENCIES } from '../../domain/baseCurrency';
 import { listDistinctPairs } from '../../domain/pairs/listDistinctPairs';
 import { listHoldingPairs } from '../../domain/portfolio/holding';
 import { FULL_LIST_INTERVAL_MS } from '../../domain/portfolio/refreshIntervals';
+import { formatSnapshotDate } from '../../domain/portfolio/snapshot';
+import { saveChange } from '../../store/persistence/saveChange';
 import {
   recordFullListRefresh,
   setFullListExchanges,
 } from '../../store/portfolio/holdingRefreshSlice';
+import { deleteSnapshot } from '../../store/portfolio/snapshotsSlice';
 import type { AppThunk, RootState } from '../../store/types';
 import type { CycleContext, FeatureTasks } from '../core/FeatureTasks';
 import type { PriceRequest } from '../refresh/PriceRequest';
@@ -70,6 +73,12 @@ export const portfolioTasks: FeatureTasks = {
     startListening({
       predicate: (_action, state, previousState) => state.holdings !== previousState.holdings,
       effect: () => dispatch(updateFullListExchanges()),
+    });
+    // An empty portfolio takes no snapshot, so today's would keep the value of a deleted holding.
+    startListening({
+      predicate: (_action, state, previousState) =>
+        state.holdings.length === 0 && previousState.holdings.length > 0,
+      effect: () => dispatch(saveChange(deleteSnapshot(formatSnapshotDate(Date.now())))),
     });
   },
   selectHasBackgroundWork: state => state.holdings.length > 0,

@@ -1,8 +1,8 @@
 import { hasElapsed } from '@goldwick/market-data';
 import { SNAPSHOT_INTERVAL_MS } from '../../domain/portfolio/refreshIntervals';
-import { canReplaceSnapshot, formatSnapshotDate } from '../../domain/portfolio/snapshot';
+import { formatSnapshotDate, isMoreComplete } from '../../domain/portfolio/snapshot';
 import { saveChange } from '../../store/persistence/saveChange';
-import { selectLiveSnapshot, selectSavedSnapshot } from '../../store/portfolio/selectors';
+import { selectSavedSnapshot, selectTodaySnapshot } from '../../store/portfolio/selectors';
 import { upsertSnapshot } from '../../store/portfolio/snapshotsSlice';
 import type { AppThunk, RootState } from '../../store/types';
 
@@ -19,14 +19,12 @@ export function recordSnapshot(): AppThunk<Promise<void>> {
     taskCoordinator.runExclusive('recordSnapshot', async () => {
       const state = getState();
       const now = Date.now();
-      const snapshot = selectLiveSnapshot(state, now);
-      if (!snapshot) {
+      const saved = selectSavedSnapshot(state, formatSnapshotDate(now));
+      const snapshot = selectTodaySnapshot(state, now);
+      if (!snapshot || snapshot === saved) {
         return;
       }
-      const saved = selectSavedSnapshot(state, snapshot.date);
-      const isSavedLessComplete = saved !== null && !canReplaceSnapshot(snapshot, saved);
-      const isDue = selectIsSnapshotDue(state, now) || isSavedLessComplete;
-      if (isDue && canReplaceSnapshot(saved, snapshot)) {
+      if (!saved || isMoreComplete(snapshot, saved) || selectIsSnapshotDue(state, now)) {
         await dispatch(saveChange(upsertSnapshot({ snapshot, savedAt: now })));
       }
     });

@@ -1,3 +1,4 @@
+import type { PairRef } from '@goldwick/market-data';
 import { BASE_CURRENCIES } from '../../domain/baseCurrency';
 import {
   listHoldingCurrencies,
@@ -11,8 +12,10 @@ import type { PriceRequest, RefreshOptions } from '../refresh/PriceRequest';
 import { runRefreshCycle } from '../refresh/runRefreshCycle';
 import { recordSnapshot } from './recordSnapshot';
 
-/** Kraken's rolling 24h change costs a candle request per pair, so only this many ask for it. */
-const MAX_STATISTICS_PAIR_COUNT = 10;
+/** Kraken's ticker has only the change since 00:00 UTC; the rolling change needs its statistics. */
+function requiresStatistics({ exchange }: PairRef): boolean {
+  return exchange === 'kraken';
+}
 
 export function selectHoldingsByValue(state: RootState): Holding[] {
   return selectValuation(state).holdings.map(({ holding }) => holding);
@@ -29,8 +32,8 @@ export function buildHoldingsRequest(
   const pairs = listHoldingPairs(holdings);
   const exchangesByQuote = new Map(pairs.map(pair => [pair.quote, pair.exchange]));
   return {
-    pairs: pairs.slice(0, MAX_STATISTICS_PAIR_COUNT),
-    priceOnlyPairs: pairs.slice(MAX_STATISTICS_PAIR_COUNT),
+    pairs: pairs.filter(requiresStatistics),
+    priceOnlyPairs: pairs.filter(pair => !requiresStatistics(pair)),
     conversionAssets: [...listHoldingCurrencies(holdings), ...currencies].map(asset => ({
       asset,
       exchange: exchangesByQuote.get(asset),

@@ -1,6 +1,5 @@
 import { buildPairRef } from '../../../../test/fixtures/pairs';
-import { searchSymbols } from '../pairs/searchSymbols';
-import { buildAssetSearchIndex, listConvertibleCoins } from './assetSearch';
+import { listConvertibleCoins } from './listConvertibleCoins';
 
 describe('listConvertibleCoins', () => {
   test('lists popular coins first, and the others alphabetically', () => {
@@ -17,17 +16,4 @@ describe('listConvertibleCoins', () => {
   ])('omits %s', (_title, pair) => {
     expect(listConvertibleCoins('binance', [buildPairRef(pair)], [])).toEqual(['USDC', 'USDT']);
   });
-});
-
-test.each([
-  ['dolar', 'Dólar estadounidense'],
-  ['ドル', '米ドル'],
-  ['달러', '미국 달러'],
-  ['доллар', 'Доллар США'],
-])('the query %s finds the name %s', (query, name) => {
-  const index = buildAssetSearchIndex(['BTC', 'USD'], asset =>
-    asset === 'USD' ? name : undefined,
-  );
-
-  expect(searchSymbols(index, query)).toEqual(['USD']);
 });

@@ -5,19 +5,18 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { searchSymbols } from '../../domain/pairs/searchSymbols';
-import type { CatalogEntry } from '../../domain/portfolio/coinCatalog';
-import type { Asset } from '../../domain/portfolio/holding';
+import { listAssetPairs, type Asset } from '../../domain/portfolio/holding';
 import { space } from '../../theme';
 import ActionButton from '../common/ActionButton';
-import CardListItem from '../common/CardListItem';
 import NoticeBanner from '../common/NoticeBanner';
 import ScreenHeader from '../common/ScreenHeader';
 import ScreenLayout from '../common/ScreenLayout';
 import SearchField from '../common/SearchField';
 import SkeletonRows from '../common/SkeletonRows';
 import StatusMessage from '../common/StatusMessage';
+import AssetResultList from '../prices/AssetResultList';
 import AssetRow from './AssetRow';
 import { describePriceSource } from './describePriceSource';
 import PriceSourceSheet from './PriceSourceSheet';
@@ -30,23 +29,42 @@ function joinExchangeNames(exchanges: ExchangeId[]): string {
 }
 
 /** A full screen that searches the coins of all exchanges, the stablecoins and the fiat currencies. */
-export default function AssetPicker({ onSelect, onClose }: Props): ReactElement {
+export default function CoinPicker({ onSelect, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { searchIndex, loadingExchanges, failedExchanges, loadLists } = useCoinCatalog();
+  const { catalog, searchIndex, loadingExchanges, failedExchanges, loadLists } = useCoinCatalog();
   const [query, setQuery] = useState('');
   const [chosenCoin, setChosenCoin] = useState<string | null>(null);
   const matches = useMemo(() => searchSymbols(searchIndex, query), [query, searchIndex]);
-  const chosenEntry = matches.find(entry => entry.base === chosenCoin);
   const isLoading = loadingExchanges.length > 0;
+  const getAssets = (coin: string): Asset[] => catalog.get(coin) ?? [];
 
-  function chooseEntry({ base, assets: [asset, ...otherAssets] }: CatalogEntry): void {
+  function chooseCoin(coin: string): void {
+    const [asset, ...otherAssets] = getAssets(coin);
     const hasOneSource = asset?.kind === 'currency' || (otherAssets.length === 0 && !isLoading);
     if (asset && hasOneSource) {
       onSelect(asset);
     } else {
       Keyboard.dismiss();
-      setChosenCoin(base);
+      setChosenCoin(coin);
     }
+  }
+
+  function renderNotice(): ReactElement | null {
+    if (isLoading) {
+      const exchanges = joinExchangeNames(loadingExchanges);
+      const message = t('portfolio.search.loading', { exchanges });
+      return <NoticeBanner icon={Hourglass} tone="neutral" message={message} />;
+    }
+    if (failedExchanges.length === 0) {
+      return null;
+    }
+    return (
+      <NoticeBanner
+        icon={CloudOff}
+        message={t('portfolio.search.failed', { exchanges: joinExchangeNames(failedExchanges) })}
+        action={{ label: t('common.action.retry'), onPress: loadLists }}
+      />
+    );
   }
 
   return (
@@ -69,38 +87,10 @@ export default function AssetPicker({ onSelect, onClose }: Props): ReactElement 
           onChangeQuery={setQuery}
         />
       </View>
-      <FlatList
-        data={matches}
-        keyExtractor={entry => entry.base}
-        initialNumToRender={12}
-        windowSize={7}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          isLoading || failedExchanges.length > 0 ? (
-            <View style={styles.notice}>
-              {isLoading ? (
-                <NoticeBanner
-                  icon={Hourglass}
-                  tone="neutral"
-                  message={t('portfolio.search.loading', {
-                    exchanges: joinExchangeNames(loadingExchanges),
-                  })}
-                />
-              ) : (
-                <NoticeBanner
-                  icon={CloudOff}
-                  message={t('portfolio.search.failed', {
-                    exchanges: joinExchangeNames(failedExchanges),
-                  })}
-                  action={{ label: t('common.action.retry'), onPress: loadLists }}
-                />
-              )}
-            </View>
-          ) : null
-        }
-        ListEmptyComponent={
+      <AssetResultList
+        assets={matches}
+        notice={renderNotice()}
+        emptyState={
           isLoading ? (
             <SkeletonRows rowCount={3} />
           ) : (
@@ -111,19 +101,20 @@ export default function AssetPicker({ onSelect, onClose }: Props): ReactElement 
             />
           )
         }
-        renderItem={({ item, index }) => (
-          <CardListItem isFirst={index === 0} isLast={index === matches.length - 1}>
-            <AssetRow
-              coin={item.base}
-              subtitle={item.assets.map(asset => describePriceSource(t, asset)).join(', ')}
-              onPress={() => chooseEntry(item)}
-            />
-          </CardListItem>
+        renderRow={coin => (
+          <AssetRow
+            coin={coin}
+            subtitle={getAssets(coin)
+              .map(asset => describePriceSource(t, asset))
+              .join(', ')}
+            onPress={() => chooseCoin(coin)}
+          />
         )}
       />
-      {chosenEntry && (
+      {chosenCoin !== null && (
         <PriceSourceSheet
-          entry={chosenEntry}
+          coin={chosenCoin}
+          pairs={listAssetPairs(getAssets(chosenCoin))}
           onSelect={onSelect}
           onClose={() => setChosenCoin(null)}
         />
@@ -134,6 +125,4 @@ export default function AssetPicker({ onSelect, onClose }: Props): ReactElement 
 
 const styles = StyleSheet.create({
   search: { paddingBottom: space.x3, paddingHorizontal: space.gutter },
-  list: { flexGrow: 1, paddingHorizontal: space.gutter },
-  notice: { marginBottom: space.x3 },
 });
