@@ -70,6 +70,34 @@ describe('notifier', () => {
     });
   });
 
+  test('cancels its oldest notification before it would display a 21st', async () => {
+    const alerts = Array.from({ length: 20 }, (_, index) => ({
+      id: `displayed-${index}`,
+      date: String(1000 - index),
+      notification: { android: { channelId: 'alertBoth.v1' } },
+    }));
+    const service = { id: '1', date: '1', notification: { android: { channelId: 'service.v1' } } };
+    NotifeeApiModule.getDisplayedNotifications.mockResolvedValueOnce([service, ...alerts]);
+
+    await services.notifier.postNotification(REQUEST);
+
+    expect(NotifeeApiModule.cancelAllNotificationsWithIds.mock.calls.map(([ids]) => ids)).toEqual([
+      ['displayed-19'],
+    ]);
+  });
+
+  test('posts even when the displayed notifications cannot be read', async () => {
+    NotifeeApiModule.getDisplayedNotifications.mockRejectedValueOnce(
+      new Error('Simulated failure'),
+    );
+
+    await services.notifier.postNotification({ ...REQUEST, id: 'alert-2' });
+
+    expect(NotifeeApiModule.displayNotification.mock.lastCall?.[0]).toMatchObject({
+      id: 'alert-2',
+    });
+  });
+
   test('reports a channel that the user blocked', async () => {
     NotifeeApiModule.getNotificationSettings.mockResolvedValueOnce({ authorizationStatus: 1 });
     NotifeeApiModule.getChannels.mockResolvedValueOnce([

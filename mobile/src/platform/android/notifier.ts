@@ -15,6 +15,9 @@ import NativeSystem from './specs/NativeSystem';
 
 const CHANNELS: NotificationChannel[] = ['alertSound', 'alertVibrate', 'alertBoth', 'listings'];
 
+/** Android silently drops a post once an app displays 50 notifications, or 24 on some devices. */
+const MAX_DISPLAYED_COUNT = 20;
+
 // A Notifee channel is silent unless it has a sound, and vibrates unless told not to.
 const SOUND = { sound: 'default', vibration: false };
 const VIBRATION = { vibration: true, vibrationPattern: [10, 400, 200, 400] };
@@ -53,12 +56,29 @@ function buildNotification({ id, channel, title, body, url }: NotificationReques
   };
 }
 
+/** Leaves room for the notification `newId`. Those that Kotlin posted are not counted. */
+async function cancelOldestNotifications(newId: string): Promise<void> {
+  const channelIds = CHANNELS.map(channel => CHANNEL_SETTINGS[channel].id);
+  const oldestIds = (await notifee.getDisplayedNotifications())
+    .filter(({ notification }) => channelIds.includes(notification.android?.channelId ?? ''))
+    .filter(({ id }) => id !== newId)
+    // `date` holds epoch milliseconds.
+    .sort((first, second) => Number(second.date) - Number(first.date))
+    .slice(MAX_DISPLAYED_COUNT - 1)
+    .flatMap(({ id }) => id ?? []);
+  if (oldestIds.length > 0) {
+    await notifee.cancelDisplayedNotifications(oldestIds);
+  }
+}
+
 export const notifier: Notifier = {
   registerChannels: channelNames =>
     notifee.createChannels(
       CHANNELS.map(channel => ({ ...CHANNEL_SETTINGS[channel], name: channelNames[channel] })),
     ),
   async postNotification(request) {
+    // A failure here must not cost the new notification.
+    await cancelOldestNotifications(request.id).catch(() => {});
     await notifee.displayNotification(buildNotification(request));
   },
   async getStatus() {
