@@ -10,6 +10,7 @@ export class FakeScheduler implements Scheduler {
   isScreenOn = true;
   private isRefreshEnqueued = false;
   private lastPeriodicRunAt: number | null = null;
+  private deferredRunTime: number | null = null;
   private lastServiceTickAt: number | null = null;
 
   async publishSchedule(schedule: RefreshSchedule): Promise<void> {
@@ -24,11 +25,8 @@ export class FakeScheduler implements Scheduler {
     if (!this.schedule) {
       return false;
     }
-    const { mode, bubbleEnabled, quietIntervals } = this.schedule;
-    const isQuiet = quietIntervals.some(
-      ({ startTime, endTime }) => startTime <= now && now < endTime,
-    );
-    return (mode === 'aggressive' || bubbleEnabled) && !isQuiet;
+    const { mode, bubbleEnabled } = this.schedule;
+    return (mode === 'aggressive' || bubbleEnabled) && this.findQuietEndTime(now) === null;
   }
 
   /** Returns the events that are due at `now`, and marks them as delivered. */
@@ -43,11 +41,27 @@ export class FakeScheduler implements Scheduler {
       const isAggressive = this.schedule?.mode === 'aggressive';
       events.push(isAggressive ? { type: 'refresh', trigger: 'service' } : { type: 'bubbleTick' });
     }
+    if (isOnline && this.deferredRunTime !== null && now >= this.deferredRunTime) {
+      events.push(this.startWorker(now));
+    }
     if (isOnline && this.isPeriodicWorkDue(now)) {
       this.lastPeriodicRunAt = now;
-      events.push({ type: 'refresh', trigger: 'periodic' });
+      events.push(this.startWorker(now));
     }
     return events;
+  }
+
+  /** A run that falls into quiet hours is repeated at their end. */
+  private startWorker(now: number): BackgroundEvent {
+    this.deferredRunTime = this.findQuietEndTime(now);
+    return { type: 'refresh', trigger: 'periodic' };
+  }
+
+  private findQuietEndTime(now: number): number | null {
+    const quietInterval = this.schedule?.quietIntervals.find(
+      ({ startTime, endTime }) => startTime <= now && now < endTime,
+    );
+    return quietInterval?.endTime ?? null;
   }
 
   private isServiceTickDue(now: number): boolean {

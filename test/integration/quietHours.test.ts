@@ -69,6 +69,18 @@ test('polling resumes at 07:00 after a reboot in quiet hours', async () => {
   expect(app.markets.binance.fetchTickers).toHaveBeenCalledTimes(3);
 });
 
+test('a classic run that quiet hours skipped is repeated when they end', async () => {
+  const app = await startAppAt('2027-01-09T06:54', {
+    classicIntervalMin: 300,
+    quietHours: OVERNIGHT_QUIET_HOURS,
+  });
+  await addActiveAlert(app);
+
+  await runDeviceFor(app, 7 * MINUTE_MS);
+
+  expect(app.markets.binance.fetchTickers).toHaveBeenCalledTimes(1);
+});
+
 test('switching quiet hours off restarts the service at once', async () => {
   const app = await startAggressiveAppAt('2027-01-09T03:00');
 
