@@ -1,7 +1,7 @@
 import type { SizeDp } from './displayList';
 import type { WidgetStyle } from './widgetConfig';
 
-export type WidgetSizeSpec = {
+type WidgetSizeSpec = {
   /** The launcher cells that a new widget takes. */
   columnCount: number;
   rowCount: number;

@@ -48,7 +48,6 @@ export default function HexColorField({ color, onChange }: Props): ReactElement 
       autoComplete="off"
       autoCorrect={false}
       returnKeyType="done"
-      selectTextOnFocus
       error={isValid || isIncomplete ? undefined : errorMessage}
     />
   );
