@@ -1,7 +1,6 @@
 import type Big from 'big.js';
 import { getNumberSeparators } from '../numbers/separators';
-import { requiresReferenceTicker, type ConversionRate } from '../prices/conversion';
-import { convertPrecisely } from '../prices/convertPrecisely';
+import { convertAmount, requiresReferenceTicker, type ConversionRate } from '../prices/conversion';
 
 export const MAX_AMOUNT = 1e12;
 export const MAX_AMOUNT_DECIMALS = 8;
@@ -16,6 +15,11 @@ const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 export function isAmbiguousAmount(text: string, locale: string): boolean {
   const digits = text.replace(getNumberSeparators(locale).decimal, '');
   return /\D/.test(digits) || THOUSANDS_OR_DECIMALS.test(text);
+}
+
+/** big.js divides to 20 decimals, which would round the smallest results to zero. */
+export function convertPrecisely(amount: Big, rate: ConversionRate): Big {
+  return convertAmount(amount.times('1e20'), rate).times('1e-20');
 }
 
 function getResultDecimals(result: Big, asset: string): number {

@@ -1,11 +1,10 @@
 import { getPairId, type Pair } from '@goldwick/market-data';
 import Big from 'big.js';
 import { getConversionRate, type ConversionData } from '../prices/conversion';
-import { convertPrecisely } from '../prices/convertPrecisely';
 import type { Asset, Holding } from './holding';
 
-/** The precision of the floating-point prices that a rate comes from. */
-const FACTOR_DIGIT_COUNT = 16;
+/** The digits of a floating-point product that are free of rounding noise. */
+const CONVERTED_PRICE_DIGIT_COUNT = 14;
 
 export type PortfolioPrices = {
   /** The cached ticker of each held pair that is still trading. */
@@ -35,8 +34,7 @@ type Quote = {
   isManual?: boolean;
 };
 
-/** `factor` is the rate as one number, because a big.js division per holding dominates the time. */
-type Conversion = { factor: Big; changeRatio: number; tickers: Pair[] };
+type Conversion = { factor: number; changeRatio: number; tickers: Pair[] };
 
 const UNPRICED = { value: null, pnl: null, changeRatio: null, isManuallyPriced: false };
 
@@ -60,10 +58,17 @@ function findConversion(from: string, to: string, data: ConversionData): Convers
   }
   const assets = from === to ? [] : [from, to];
   return {
-    factor: convertPrecisely(new Big(1), rate).prec(FACTOR_DIGIT_COUNT),
+    factor: rate.numerator.toNumber() / rate.denominator.toNumber(),
     changeRatio: rate.changeRatio,
     tickers: assets.flatMap(asset => data.referenceTickers[asset] ?? []),
   };
+}
+
+/** Converts `price` in floating point, because a big.js conversion per holding is too slow to poll. */
+function computeValue(amount: string, price: Quote['price'], { factor }: Conversion): Big {
+  const convertedPrice =
+    factor === 1 ? price : (Number(price) * factor).toPrecision(CONVERTED_PRICE_DIGIT_COUNT);
+  return new Big(amount).times(convertedPrice);
 }
 
 function computeChangeRatio({ changePct }: Quote, conversion: Conversion): number | null {
@@ -99,7 +104,7 @@ export function createHoldingValuator(
 
   function computeCost({ amount, buyPrice }: Holding): Big | null {
     const conversion = buyPrice && getConversion(buyPrice.currency);
-    return conversion && new Big(amount).times(buyPrice.price).times(conversion.factor);
+    return conversion && computeValue(amount, buyPrice.price, conversion);
   }
 
   return holding => {
@@ -108,7 +113,7 @@ export function createHoldingValuator(
     if (!conversion) {
       return { ...UNPRICED, holding, tickers: [] };
     }
-    const value = new Big(holding.amount).times(quote.price).times(conversion.factor);
+    const value = computeValue(holding.amount, quote.price, conversion);
     const cost = computeCost(holding);
     return {
       holding,
