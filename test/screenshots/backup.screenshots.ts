@@ -1,3 +1,4 @@
+import { DAY_MS } from '@goldwick/market-data';
 import { chooseBackupFile, openBackupScreen } from '../e2e/backupSteps';
 import { test } from '../e2e/fixtures';
 import { buildBackupText } from '../fixtures/backups';
@@ -6,7 +7,10 @@ import { saveScreenshot } from './saveScreenshot';
 
 test('backup', async ({ preview, page }) => {
   const text = buildBackupText({
-    holdings: [buildHolding({ id: 'sample-BTC' }), ...buildHoldings(498)],
+    holdings: [
+      buildHolding({ id: 'sample-BTC', updatedAt: Date.now() + DAY_MS }),
+      ...buildHoldings(498),
+    ],
     snapshots: buildSnapshotRows(400),
   });
   await preview.openPage({ seed: 'sample' });

@@ -111,6 +111,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.x2,
   },
   figures: {
+    alignItems: 'center',
     columnGap: space.x3,
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -122,5 +122,10 @@ export default function HistoryChart({
 
 const styles = StyleSheet.create({
   plot: { height: HISTORY_CHART_HEIGHT },
-  remoteControls: { flexDirection: 'row', gap: space.x3, justifyContent: 'center' },
+  remoteControls: {
+    flexDirection: 'row',
+    gap: space.x3,
+    justifyContent: 'center',
+    marginTop: space.x2,
+  },
 });
