@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@goldwick/market-data';
+import { refreshListingFeed } from '../../mobile/src/tasks/listings/refreshListingFeed';
 import { loadSymbols } from '../../mobile/src/tasks/refresh/symbolLists';
 import { ListingScenario } from '../ListingScenario';
 
@@ -102,6 +103,34 @@ describe('a token listed an hour after an offline toggle', () => {
 
     expect(scenario.notifiedTitles).toEqual(['ZZZ is now on Binance']);
   });
+});
+
+test('a token notifies when a repeated seed request absorbs it before its push', async () => {
+  app.markets.binance.failRequests();
+  await scenario.setWatch(true);
+  jest.setSystemTime(Date.now() + 3 * MINUTE_MS);
+  const listing = scenario.listToken();
+  scenario.setOnline(true);
+  app.backendClient.fetchListings.mockResolvedValueOnce({ status: 'notModified' });
+  await scenario.runCycleAfter(0);
+
+  await scenario.sendPush([listing]);
+
+  expect(scenario.notifiedTitles).toEqual(['ZZZ is now on Binance']);
+});
+
+test('a token notifies when its toggle was switched on during a feed request', async () => {
+  app.markets.binance.failRequests('regionBlocked');
+  app.backendClient.fetchListings.mockReturnValueOnce(
+    new Promise(resolve => setTimeout(resolve, 1000, { status: 'notModified' })),
+  );
+  const requests = [app.store.dispatch(refreshListingFeed()), scenario.setWatch(true)];
+  await jest.advanceTimersByTimeAsync(3 * MINUTE_MS);
+  await Promise.all(requests);
+
+  await scenario.sendPush([scenario.listToken()]);
+
+  expect(scenario.notifiedTitles).toEqual(['ZZZ is now on Binance']);
 });
 
 describe('no notification is posted for', () => {

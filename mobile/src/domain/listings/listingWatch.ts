@@ -1,8 +1,11 @@
-import { MINUTE_MS, type Listing } from '@goldwick/market-data';
+import { MINUTE_MS, SECOND_MS, type Listing } from '@goldwick/market-data';
 import { z } from 'zod';
 
 /** The largest error of the local clock for which a comparison with `listedAt` is reliable. */
 const CLOCK_TOLERANCE_MS = 10 * MINUTE_MS;
+
+/** A seed this long after the toggle came from a repeated request. */
+const MIN_SEED_DELAY_MS = 30 * SECOND_MS;
 
 /** Years of listings on the busiest exchange. Older tokens are in `knownAssets`. */
 const MAX_HANDLED_ASSET_COUNT = 2000;
@@ -33,7 +36,9 @@ export function isListedSinceEnabled(watch: ListingWatch, listing: Listing): boo
 
   if (knownAssets.includes(listing.base)) {
     // A seeded token is later only if it was listed while the seed was delayed, as when offline.
-    return isCertainlyLater && seededAt !== null && listedAt <= seededAt + CLOCK_TOLERANCE_MS;
+    const isBeforeSeed = seededAt !== null && listedAt <= seededAt + CLOCK_TOLERANCE_MS;
+    const wasSeedDelayed = seededAt !== null && seededAt - enabledAt >= MIN_SEED_DELAY_MS;
+    return isBeforeSeed && (isCertainlyLater || (wasSeedDelayed && hasReadFeed));
   }
   if (hasReadFeed) {
     // The first feed handled every earlier listing.

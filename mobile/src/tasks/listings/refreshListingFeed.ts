@@ -28,11 +28,12 @@ function downloadFeed(): AppThunk<Promise<boolean>> {
 /** Reads the backend's feed, unless it was requested within `minIntervalMs`. Never rejects. */
 export function refreshListingFeed(minIntervalMs = 0): AppThunk<Promise<void>> {
   return async (dispatch, getState, { taskCoordinator }) => {
-    const attemptedAt = Date.now();
-    if (!isRequestDue(getState().listingChecks.feed, minIntervalMs, attemptedAt)) {
-      return;
-    }
-    await taskCoordinator.runShared('listingFeed', async () => {
+    // Not shared: a request that began before a toggle went on cannot be that toggle's first feed.
+    await taskCoordinator.runExclusive('listingFeed', async () => {
+      const attemptedAt = Date.now();
+      if (!isRequestDue(getState().listingChecks.feed, minIntervalMs, attemptedAt)) {
+        return;
+      }
       const isUpToDate = await dispatch(downloadFeed());
       dispatch(recordFeedCheck({ attemptedAt, hasFailed: !isUpToDate }));
     });
