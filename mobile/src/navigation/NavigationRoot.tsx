@@ -25,6 +25,7 @@ export default function NavigationRoot(): ReactElement {
   const { links } = useServices();
   const navigationRef = useNavigationContainerRef<StackRoutes>();
   const [isReady, setIsReady] = useState(false);
+  const [deepLinkCount, setDeepLinkCount] = useState(0);
 
   useEffect(() => {
     if (!isReady) {
@@ -34,6 +35,7 @@ export default function NavigationRoot(): ReactElement {
       const action = url === null ? undefined : getDeepLinkAction(url);
       if (action) {
         navigationRef.dispatch(action);
+        setDeepLinkCount(count => count + 1);
       }
     };
     void links.getInitialUrl().then(openDeepLink);
@@ -46,7 +48,7 @@ export default function NavigationRoot(): ReactElement {
       theme={NAVIGATION_THEME}
       onReady={() => setIsReady(true)}
     >
-      <StackNavigator />
+      <StackNavigator deepLinkCount={deepLinkCount} />
     </NavigationContainer>
   );
 }

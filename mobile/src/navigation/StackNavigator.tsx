@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { DeepLinkCountContext } from '../components/common/DeepLinkCountContext';
 import type { StackRoutes } from '../config/routes';
 import AlertFormScreen from '../screens/alerts/AlertFormScreen';
 import BackupScreen from '../screens/backup/BackupScreen';
@@ -22,11 +23,19 @@ import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+type Props = { deepLinkCount: number };
+
 /** With Metro's inline requires, `getComponent` loads a screen's modules when it first opens. */
-export default function StackNavigator(): ReactElement {
+export default function StackNavigator({ deepLinkCount }: Props): ReactElement {
   return (
     <Stack.Navigator screenLayout={renderWithScreenFocus} screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Tabs">
+        {() => (
+          <DeepLinkCountContext value={deepLinkCount}>
+            <TabNavigator />
+          </DeepLinkCountContext>
+        )}
+      </Stack.Screen>
       <Stack.Screen name="WatchlistEditor" getComponent={() => WatchlistEditorScreen} />
       <Stack.Screen name="RefreshSettings" getComponent={() => RefreshSettingsScreen} />
       <Stack.Screen name="BackgroundHealth" getComponent={() => BackgroundHealthScreen} />
@@ -42,7 +51,12 @@ export default function StackNavigator(): ReactElement {
       <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="AlertForm" getComponent={() => AlertFormScreen} />
-        <Stack.Screen name="HoldingForm" getComponent={() => HoldingFormScreen} />
+        <Stack.Screen
+          name="HoldingForm"
+          getComponent={() => HoldingFormScreen}
+          // Without an id, the link to a new holding would reuse the open form of another.
+          getId={({ params }) => params?.holdingId ?? 'new'}
+        />
         <Stack.Screen name="WidgetEditor" getComponent={() => WidgetEditorScreen} />
       </Stack.Group>
     </Stack.Navigator>
