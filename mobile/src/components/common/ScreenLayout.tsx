@@ -26,15 +26,16 @@ export default function ScreenLayout({
   const isVisible = useIsVisible();
   const widthStyle = !isFullWidth && styles.limitedWidth;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <SafeAreaView edges={ALL_EDGES.filter(edge => edge !== tabBarEdge)} style={styles.content}>
+    <SafeAreaView edges={ALL_EDGES.filter(edge => edge !== tabBarEdge)} style={styles.screen}>
+      {/* Inside the insets, so that the bottom inset adds no gap above the keyboard. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.content}>
         <View style={[styles.content, widthStyle]}>
           {children}
           {isVisible && <Snackbar />}
         </View>
         {footer ? <View style={[styles.footer, widthStyle]}>{footer}</View> : null}
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingView>
+    </SafeAreaView>
   );
 }
 

@@ -14,6 +14,7 @@ type Props = TextProps & {
   color?: ColorToken;
   weight?: FontWeightToken;
   align?: 'left' | 'center' | 'right';
+  'aria-live'?: 'polite';
 };
 
 export default function ThemedText({
@@ -28,6 +29,8 @@ export default function ThemedText({
   return (
     <Text
       {...textProps}
+      // Unlike View, Text does not map `aria-live` to Android's live region.
+      accessibilityLiveRegion={textProps['aria-live']}
       style={[
         styles.text,
         textStyles[variant],
