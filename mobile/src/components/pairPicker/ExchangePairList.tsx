@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { describeExchangeError } from '../../i18n/describeExchangeError';
 import { space } from '../../theme';
 import NoticeBanner from '../common/NoticeBanner';
+import ScreenScrollView from '../common/ScreenScrollView';
 import SkeletonRows from '../common/SkeletonRows';
 import StatusMessage from '../common/StatusMessage';
 import { useFormatter } from '../hooks/storeHooks';
@@ -28,13 +29,15 @@ export default function ExchangePairList(props: Props): ReactElement {
 
   if (!list) {
     return errorKind ? (
-      <StatusMessage
-        isError
-        icon={CloudOff}
-        title={t('pairPicker.loadFailed')}
-        message={describeExchangeError(t, props.exchange, errorKind)}
-        action={retryAction}
-      />
+      <ScreenScrollView>
+        <StatusMessage
+          isError
+          icon={CloudOff}
+          title={t('pairPicker.loadFailed')}
+          message={describeExchangeError(t, props.exchange, errorKind)}
+          action={retryAction}
+        />
+      </ScreenScrollView>
     ) : (
       <View style={styles.section}>
         <SkeletonRows rowCount={6} />
@@ -58,5 +61,5 @@ export default function ExchangePairList(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  section: { paddingBottom: space.x3, paddingHorizontal: space.gutter },
+  section: { paddingHorizontal: space.gutter },
 });

@@ -11,6 +11,7 @@ import ScreenHeader from '../common/ScreenHeader';
 import ScreenLayout from '../common/ScreenLayout';
 import SearchField from '../common/SearchField';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { useHasTwoColumns } from '../hooks/useHasTwoColumns';
 import { EXCHANGE_OPTIONS } from '../prices/exchangeOptions';
 import ExchangePairList from './ExchangePairList';
 
@@ -37,6 +38,8 @@ export default function PairPicker({
   const defaultExchange = useAppSelector(selectDefaultExchange);
   const [exchange, setExchange] = useState(initialExchange ?? defaultExchange);
   const [query, setQuery] = useState('');
+  // In landscape, the keyboard would cover a field below the exchanges.
+  const isSearchInHeader = useHasTwoColumns();
 
   function handleSelect(pair: PairRef): void {
     dispatch(addRecentPair(pair));
@@ -44,38 +47,46 @@ export default function PairPicker({
     onSelect(pair);
   }
 
+  const searchField = (
+    <SearchField
+      label={t('pairPicker.search')}
+      placeholder={t('pairPicker.searchHint')}
+      query={query}
+      onChangeQuery={setQuery}
+    />
+  );
+
   return (
     <ModalWindow animation="slide" onClose={onClose}>
       <ScreenLayout>
-        <ScreenHeader title={title ?? t('pairPicker.title')} onClose={onClose} />
-        {!isExchangeLocked && (
-          <ChipScroller
-            label={t('pairPicker.exchange')}
-            options={EXCHANGE_OPTIONS}
-            selectedValue={exchange}
-            onSelect={setExchange}
-          />
-        )}
-        <View style={styles.search}>
-          <SearchField
-            label={t('pairPicker.search')}
-            placeholder={t('pairPicker.searchHint')}
+        <ScreenHeader title={title ?? t('pairPicker.title')} onClose={onClose}>
+          {isSearchInHeader && <View style={styles.headerSearch}>{searchField}</View>}
+        </ScreenHeader>
+        <View style={styles.body}>
+          {!isExchangeLocked && (
+            <ChipScroller
+              label={t('pairPicker.exchange')}
+              options={EXCHANGE_OPTIONS}
+              selectedValue={exchange}
+              onSelect={setExchange}
+            />
+          )}
+          {!isSearchInHeader && <View style={styles.search}>{searchField}</View>}
+          <ExchangePairList
+            key={exchange}
+            exchange={exchange}
             query={query}
-            onChangeQuery={setQuery}
+            onClearQuery={() => setQuery('')}
+            onSelect={handleSelect}
           />
         </View>
-        <ExchangePairList
-          key={exchange}
-          exchange={exchange}
-          query={query}
-          onClearQuery={() => setQuery('')}
-          onSelect={handleSelect}
-        />
       </ScreenLayout>
     </ModalWindow>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.gutter, paddingVertical: space.x3 },
+  body: { flex: 1, gap: space.x3 },
+  search: { paddingHorizontal: space.gutter },
+  headerSearch: { width: 320 },
 });

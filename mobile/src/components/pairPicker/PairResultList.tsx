@@ -16,6 +16,7 @@ import { buildSymbolSearchIndex, searchSymbols } from '../../domain/pairs/search
 import { sizes, space } from '../../theme';
 import CardListItem from '../common/CardListItem';
 import FocusPressable from '../common/FocusPressable';
+import ScreenScrollView from '../common/ScreenScrollView';
 import StatusMessage from '../common/StatusMessage';
 import ThemedText from '../common/ThemedText';
 import { useAppSelector } from '../hooks/storeHooks';
@@ -57,15 +58,17 @@ export default function PairResultList({
 
   if (matches.length === 0) {
     return (
-      <StatusMessage
-        icon={SearchX}
-        title={t('pairPicker.noMatchTitle')}
-        message={t('pairPicker.noMatchMessage', {
-          exchange: EXCHANGE_NAMES[exchange],
-          query: query.trim(),
-        })}
-        action={{ label: t('pairPicker.clearSearch'), onPress: onClearQuery }}
-      />
+      <ScreenScrollView>
+        <StatusMessage
+          icon={SearchX}
+          title={t('pairPicker.noMatchTitle')}
+          message={t('pairPicker.noMatchMessage', {
+            exchange: EXCHANGE_NAMES[exchange],
+            query: query.trim(),
+          })}
+          action={{ label: t('pairPicker.clearSearch'), onPress: onClearQuery }}
+        />
+      </ScreenScrollView>
     );
   }
 
@@ -83,6 +86,8 @@ export default function PairResultList({
 
   return (
     <SectionList
+      // A new query starts at its best match.
+      key={query}
       sections={sections}
       keyExtractor={item => item.symbol}
       initialNumToRender={14}
