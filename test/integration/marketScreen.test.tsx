@@ -52,6 +52,17 @@ describe('the watchlist', () => {
     expect(screen.getByText('Binance prices stale since 14:32')).toBeOnTheScreen();
   });
 
+  test('names no exchange when all of several are stale', async () => {
+    await app.saveChange(replaceWatchlist([buildPairRef(), buildPairRef({ exchange: 'okx' })]));
+    await renderApp(app);
+    app.markets.binance.failRequests();
+    app.markets.okx.failRequests();
+
+    await advanceTime(5000);
+
+    expect(screen.getByText('All prices stale since 14:32')).toBeOnTheScreen();
+  });
+
   test('flags a delisted pair', async () => {
     app.markets.binance.tickers.delete('ETHUSDT');
 
@@ -68,6 +79,28 @@ describe('the watchlist', () => {
     await pressControl('Kraken', 'radio');
 
     expect(app.state.watchlist.map(pair => pair.exchange)).toEqual(['kraken', 'kraken']);
+  });
+});
+
+describe('on return to the app after 10 minutes', () => {
+  beforeEach(async () => {
+    await renderApp(app);
+    act(() => app.device.activityMonitor.setResumedActivity(null));
+    await advanceTime(600_000);
+    app.markets.binance.responseDelay = new Promise(() => {});
+    act(() => app.device.activityMonitor.setResumedActivity('main'));
+  });
+
+  test('no stale notice appears in the first second of the request', async () => {
+    await advanceTime(1000);
+
+    expect(screen.queryAllByText(/stale since/i).length).toBe(0);
+  });
+
+  test('the stale banner appears when the request is slow', async () => {
+    await advanceTime(2000);
+
+    expect(screen.getByText('Binance prices stale since 14:32')).toBeOnTheScreen();
   });
 });
 
@@ -189,6 +222,16 @@ describe('the dashboard', () => {
     await pressControl('Gainers', 'tab');
 
     expect(screen.getByText('+28.40%')).toBeOnTheScreen();
+  });
+
+  test('shows a banner above a stale ranking', async () => {
+    await renderApp(app);
+    await pressControl('Top volume', 'tab');
+    app.markets.binance.failRequests();
+
+    await advanceTime(60_000);
+
+    expect(screen.getByText('Binance prices stale since 14:32')).toBeOnTheScreen();
   });
 
   test('requests the full ticker list once a minute', async () => {

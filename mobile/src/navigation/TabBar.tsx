@@ -35,43 +35,49 @@ export default function TabBar({ state, navigation }: BottomTabBarProps): ReactE
     return null;
   }
   const isRail = edge === 'left';
+
+  function selectTab(name: string): void {
+    // `useScrollToTop` listens for this event.
+    const target = state.routes.find(route => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <SafeAreaView
       role="tablist"
       edges={['left', 'bottom', isRail ? 'top' : 'right']}
       style={[styles.container, isRail ? styles.rail : styles.bar]}
     >
-      {TABS.filter(({ name }) => state.routeNames.includes(name)).map(
-        ({ name, labelKey, icon }, index) => {
-          const isSelected = name === selectedName;
-          const color = isSelected ? 'accent' : 'textTertiary';
-          return (
-            <FocusPressable
-              key={name}
-              role="tab"
-              aria-selected={isSelected}
-              hasTVPreferredFocus={isTv && index === 0}
-              onPress={() => navigation.navigate(name)}
-              style={[
-                styles.tab,
-                isRail ? styles.railTab : styles.barTab,
-                isRail && isSelected && styles.selectedRailTab,
-              ]}
+      {TABS.map(({ name, labelKey, icon }, index) => {
+        const isSelected = name === selectedName;
+        const color = isSelected ? 'accent' : 'textTertiary';
+        return (
+          <FocusPressable
+            key={name}
+            role="tab"
+            aria-selected={isSelected}
+            hasTVPreferredFocus={isTv && index === 0}
+            onPress={() => selectTab(name)}
+            style={[
+              styles.tab,
+              isRail ? styles.railTab : styles.barTab,
+              isRail && isSelected && styles.selectedRailTab,
+            ]}
+          >
+            <ThemedIcon icon={icon} color={color} size={sizes.tabIcon} />
+            <ThemedText
+              variant="bodySmall"
+              weight="medium"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
             >
-              <ThemedIcon icon={icon} color={color} size={sizes.tabIcon} />
-              <ThemedText
-                variant="bodySmall"
-                weight="medium"
-                color={color}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
-                {t(labelKey)}
-              </ThemedText>
-            </FocusPressable>
-          );
-        },
-      )}
+              {t(labelKey)}
+            </ThemedText>
+          </FocusPressable>
+        );
+      })}
     </SafeAreaView>
   );
 }

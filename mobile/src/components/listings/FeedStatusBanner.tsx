@@ -2,13 +2,14 @@ import type { PairRef } from '@goldwick/market-data';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { selectPriceStatus } from '../../store/core/selectPriceStatus';
 import type { FeedStatus } from '../../store/listings/selectors';
 import { space } from '../../theme';
 import NoticeBanner from '../common/NoticeBanner';
-import { useAppSelector, useLocalization } from '../hooks/storeHooks';
+import { useLocalization } from '../hooks/storeHooks';
+import { useIsStaleNoticeDue } from '../hooks/useIsStaleNoticeDue';
 import { useNow } from '../hooks/useNow';
 import PriceStatusBanner from '../prices/PriceStatusBanner';
+import { usePriceStatus } from '../prices/usePriceStatus';
 
 type Props = {
   status: FeedStatus;
@@ -26,18 +27,17 @@ export default function FeedStatusBanner({
 }: Props): ReactElement | null {
   const { t, formatter } = useLocalization();
   const now = useNow();
-  const arePricesLive = useAppSelector(
-    state => selectPriceStatus(state, pairs, now).kind === 'live',
-  );
+  const arePricesLive = usePriceStatus(pairs, now).kind === 'live';
+  const isStale = status.kind === 'stale';
+  const isNoticeDue = useIsStaleNoticeDue({ isStale, hasFailed: isStale && status.hasFailed });
   // Without rows, the empty state reports a failure.
-  const isOutdated = status.kind === 'stale' || (status.kind === 'failed' && pairs.length > 0);
+  const isOutdated = isNoticeDue || (status.kind === 'failed' && pairs.length > 0);
   if (arePricesLive && !isOutdated) {
     return null;
   }
-  const message =
-    status.kind === 'stale'
-      ? t('listings.feed.stale', { time: formatter.formatTimestamp(status.updatedAt, now) })
-      : t('listings.feed.incomplete');
+  const message = isStale
+    ? t('listings.feed.stale', { time: formatter.formatTimestamp(status.updatedAt, now) })
+    : t('listings.feed.incomplete');
   const retryAction = { label: t('common.action.retry'), onPress: onRetry };
 
   return (

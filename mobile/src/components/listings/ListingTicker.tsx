@@ -8,6 +8,7 @@ import Card from '../common/Card';
 import FocusPressable from '../common/FocusPressable';
 import ThemedIcon from '../common/ThemedIcon';
 import ThemedText from '../common/ThemedText';
+import { useFormatter } from '../hooks/storeHooks';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import StaleNote from '../market/StaleNote';
 import TickerContent from './TickerContent';
@@ -19,6 +20,7 @@ const ANNOUNCED_LISTING_COUNT = 3;
 /** The latest listings in one line. A tap opens the feed. */
 export default function ListingTicker(): ReactElement {
   const { t } = useTranslation();
+  const formatter = useFormatter();
   const navigation = useAppNavigation();
   const { listings, status } = useListingFeed();
   const emptyText = t(
@@ -36,6 +38,11 @@ export default function ListingTicker(): ReactElement {
         aria-label={t('listings.ticker.label', {
           summary: announcedTokens.join(', ') || emptyText,
         })}
+        accessibilityHint={
+          status.kind === 'stale'
+            ? t('market.staleSince', { time: formatter.formatDateTime(status.updatedAt) })
+            : undefined
+        }
         onPress={() => navigation.navigate('Listings')}
         style={styles.row}
       >
@@ -52,7 +59,7 @@ export default function ListingTicker(): ReactElement {
           />
           {status.kind === 'stale' && (
             <View style={styles.staleNote}>
-              <StaleNote updatedAt={status.updatedAt} />
+              <StaleNote updatedAt={status.updatedAt} hasFailed={status.hasFailed} />
             </View>
           )}
         </View>

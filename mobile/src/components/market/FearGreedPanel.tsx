@@ -10,7 +10,7 @@ import FocusPressable from '../common/FocusPressable';
 import Skeleton from '../common/Skeleton';
 import ThemedIcon from '../common/ThemedIcon';
 import ThemedText from '../common/ThemedText';
-import { useAppSelector } from '../hooks/storeHooks';
+import { useAppSelector, useFormatter } from '../hooks/storeHooks';
 import { useClockValue } from '../hooks/useNow';
 import { usePolling } from '../hooks/usePolling';
 import { FEAR_GREED_BANDS } from './fearGreedBands';
@@ -20,6 +20,7 @@ import StaleNote from './StaleNote';
 
 export default function FearGreedPanel(): ReactElement {
   const { t } = useTranslation();
+  const formatter = useFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const sentiment = useAppSelector(state => state.dashboard.sentiment);
   const hasFailed = useAppSelector(state => state.dashboard.hasSentimentFailed);
@@ -36,6 +37,11 @@ export default function FearGreedPanel(): ReactElement {
       <FocusPressable
         aria-label={
           sentiment ? t('market.fearGreed.value', { value: sentiment.fearGreed, label }) : undefined
+        }
+        accessibilityHint={
+          isStale && updatedAt !== null
+            ? t('market.staleSince', { time: formatter.formatDateTime(updatedAt) })
+            : undefined
         }
         onPress={() => setIsSheetOpen(true)}
         style={styles.panel}
@@ -58,7 +64,7 @@ export default function FearGreedPanel(): ReactElement {
           </ThemedText>
         )}
         {!band && !hasFailed && <Skeleton width={56} height={18} />}
-        {isStale && updatedAt !== null && <StaleNote updatedAt={updatedAt} />}
+        {isStale && updatedAt !== null && <StaleNote updatedAt={updatedAt} hasFailed={hasFailed} />}
       </FocusPressable>
       {isSheetOpen && (
         <FearGreedSheet sentiment={sentiment} onClose={() => setIsSheetOpen(false)} />

@@ -59,7 +59,7 @@ export default function MarketSummaryPanel(): ReactElement {
                 <SentimentBar risingPct={summary.risingPct} isStale={isStale} />
               </>
             )}
-            {isStale && <StaleNote updatedAt={summary.updatedAt} />}
+            {isStale && <StaleNote updatedAt={summary.updatedAt} hasFailed={errorKind !== null} />}
           </>
         )}
         {!summary && (

@@ -6,14 +6,19 @@ import { space } from '../../theme';
 import ThemedIcon from '../common/ThemedIcon';
 import ThemedText from '../common/ThemedText';
 import { useFormatter } from '../hooks/storeHooks';
+import { useIsStaleNoticeDue } from '../hooks/useIsStaleNoticeDue';
 import { useClockValue } from '../hooks/useNow';
 
-type Props = { updatedAt: number };
+type Props = { updatedAt: number; hasFailed: boolean };
 
-export default function StaleNote({ updatedAt }: Props): ReactElement {
+export default function StaleNote({ updatedAt, hasFailed }: Props): ReactElement | null {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const time = useClockValue(now => formatter.formatTimestamp(updatedAt, now));
+  const isNoticeDue = useIsStaleNoticeDue({ isStale: true, hasFailed });
+  if (!isNoticeDue) {
+    return null;
+  }
   return (
     <View style={styles.note}>
       <ThemedIcon icon={CloudOff} color="statusWarning" size={12} />

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type SharedValue } from 'react-native-reanimated';
 import { formatPairName } from '../../domain/pairs/formatPairName';
+import { useServices } from '../../platform/ServicesContext';
 import { sizes, space } from '../../theme';
 import Card from '../common/Card';
 import CircleButton from '../common/CircleButton';
@@ -32,6 +33,7 @@ export default function WatchlistEditorRow({
   onMove,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const { isTv } = useServices().device;
   const { label: removeLabel, togglePair } = useWatchlistToggle(pair);
   const { gesture, rowStyle } = useRowDrag({ index, rowCount, drag, onDrop: onMove });
   const textValues = { pair: formatPairName(pair) };
@@ -54,24 +56,26 @@ export default function WatchlistEditorRow({
           isDisabled={index === 0}
           onPress={() => onMove(0)}
         />
-        <GestureDetector gesture={gesture}>
-          <View
-            accessible
-            role="img"
-            aria-label={t('market.watchlist.reorder', textValues)}
-            accessibilityActions={[
-              { name: 'moveUp', label: t('market.watchlist.moveUp') },
-              { name: 'moveDown', label: t('market.watchlist.moveDown') },
-            ]}
-            onAccessibilityAction={({ nativeEvent }) =>
-              onMove(nativeEvent.actionName === 'moveUp' ? Math.max(0, index - 1) : index + 1)
-            }
-            collapsable={false}
-            style={styles.handle}
-          >
-            <ThemedIcon icon={GripVertical} />
-          </View>
-        </GestureDetector>
+        {!isTv && (
+          <GestureDetector gesture={gesture}>
+            <View
+              accessible
+              role="img"
+              aria-label={t('market.watchlist.reorder', textValues)}
+              accessibilityActions={[
+                { name: 'moveUp', label: t('market.watchlist.moveUp') },
+                { name: 'moveDown', label: t('market.watchlist.moveDown') },
+              ]}
+              onAccessibilityAction={({ nativeEvent }) =>
+                onMove(nativeEvent.actionName === 'moveUp' ? Math.max(0, index - 1) : index + 1)
+              }
+              collapsable={false}
+              style={styles.handle}
+            >
+              <ThemedIcon icon={GripVertical} />
+            </View>
+          </GestureDetector>
+        )}
       </Card>
     </Animated.View>
   );

@@ -1,5 +1,5 @@
 import { EXCHANGE_NAMES, type PairRef } from '@goldwick/market-data';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import ThemedText from '../common/ThemedText';
@@ -9,12 +9,15 @@ type Props = {
   pair: PairRef;
   /** Default: the exchange's name. */
   subtitle?: string;
+  /** Takes the width that the texts leave. */
+  children?: ReactNode;
 };
 
 /** The left part of a pair's row: logo, name and subtitle. It takes the row's remaining width. */
 export default function PairLabel({
   pair,
   subtitle = EXCHANGE_NAMES[pair.exchange],
+  children,
 }: Props): ReactElement {
   return (
     <View style={styles.label}>
@@ -28,11 +31,12 @@ export default function PairLabel({
           {subtitle}
         </ThemedText>
       </View>
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   label: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: space.x2 },
-  texts: { flex: 1 },
+  texts: { flexShrink: 1 },
 });

@@ -8,14 +8,23 @@ import PairLabel from './PairLabel';
 type Props = {
   pair: PairRef;
   subtitle?: string;
+  sparkline?: ReactNode;
   onPress: (pair: PairRef) => void;
   children: ReactNode;
 };
 
-export default function PairRow({ pair, subtitle, onPress, children }: Props): ReactElement {
+export default function PairRow({
+  pair,
+  subtitle,
+  sparkline,
+  onPress,
+  children,
+}: Props): ReactElement {
   return (
     <FocusPressable onPress={() => onPress(pair)} style={styles.row}>
-      <PairLabel pair={pair} subtitle={subtitle} />
+      <PairLabel pair={pair} subtitle={subtitle}>
+        {sparkline}
+      </PairLabel>
       {children}
     </FocusPressable>
   );

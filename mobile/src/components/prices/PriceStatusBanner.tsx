@@ -1,15 +1,14 @@
-import type { ExchangeId, PairRef } from '@goldwick/market-data';
+import { EXCHANGE_NAMES, type ExchangeId, type PairRef } from '@goldwick/market-data';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 import { describeExchangeError } from '../../i18n/describeExchangeError';
-import { selectPriceStatus } from '../../store/core/selectPriceStatus';
 import { overrideQuietHours } from '../../store/core/sessionSlice';
 import NoticeBanner from '../common/NoticeBanner';
-import { useAppDispatch, useAppSelector, useFormatter } from '../hooks/storeHooks';
+import { useAppDispatch, useFormatter } from '../hooks/storeHooks';
 import { useNow } from '../hooks/useNow';
+import { usePriceStatus } from './usePriceStatus';
 
 type Props = {
   pairs: PairRef[];
@@ -17,6 +16,12 @@ type Props = {
   /** Offered in place of a retry when `blockedExchange` is not available in the user's region. */
   onChooseExchange?: (blockedExchange: ExchangeId) => void;
 };
+
+/** True when `pairs` span several exchanges and all of them are stale, as when offline. */
+function areAllExchangesStale(pairs: PairRef[], staleExchangeNames: string): boolean {
+  const names = [...new Set(pairs.map(pair => EXCHANGE_NAMES[pair.exchange]))];
+  return names.length > 1 && names.every(name => staleExchangeNames.includes(name));
+}
 
 /** Says why the prices of `pairs` are paused, stale or missing. Renders nothing while they are live. */
 export default function PriceStatusBanner({
@@ -28,7 +33,7 @@ export default function PriceStatusBanner({
   const dispatch = useAppDispatch();
   const formatter = useFormatter();
   const now = useNow();
-  const status = useAppSelector(state => selectPriceStatus(state, pairs, now), shallowEqual);
+  const status = usePriceStatus(pairs, now);
   const retryAction = { label: t('common.action.retry'), onPress: onRetry };
 
   switch (status.kind) {
@@ -48,17 +53,13 @@ export default function PriceStatusBanner({
           }}
         />
       );
-    case 'stale':
-      return (
-        <NoticeBanner
-          icon={CloudOff}
-          message={t('common.priceStatus.stale', {
-            exchanges: status.exchangeNames,
-            time: formatter.formatTimestamp(status.staleSince, now),
-          })}
-          action={retryAction}
-        />
-      );
+    case 'stale': {
+      const time = formatter.formatTimestamp(status.staleSince, now);
+      const message = areAllExchangesStale(pairs, status.exchangeNames)
+        ? t('common.priceStatus.allStale', { time })
+        : t('common.priceStatus.stale', { exchanges: status.exchangeNames, time });
+      return <NoticeBanner icon={CloudOff} message={message} action={retryAction} />;
+    }
     case 'failed': {
       const action =
         onChooseExchange && status.errorKind === 'regionBlocked'

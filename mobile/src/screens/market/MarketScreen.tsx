@@ -1,5 +1,6 @@
 import { getPairId, MINUTE_MS, type Pair, type PairRef } from '@goldwick/market-data';
-import { useState, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import AdFooter from '../../components/common/AdFooter';
 import CardListItem from '../../components/common/CardListItem';
@@ -16,6 +17,7 @@ import EmptyWatchlist from '../../components/market/EmptyWatchlist';
 import MarketHeader from '../../components/market/MarketHeader';
 import MarketListTabs, { type MarketListName } from '../../components/market/MarketListTabs';
 import MarketOverview from '../../components/market/MarketOverview';
+import RankingBanner from '../../components/market/RankingBanner';
 import RankingRow from '../../components/market/RankingRow';
 import { useMarketSummary } from '../../components/market/useMarketSummary';
 import WatchlistBanner from '../../components/market/WatchlistBanner';
@@ -37,6 +39,8 @@ export default function MarketScreen(): ReactElement {
   const [listName, setListName] = useState<MarketListName>('watchlist');
   const watchlist = useAppSelector(state => state.watchlist);
   const { exchange, summary, isStale } = useMarketSummary();
+  const listRef = useRef<FlatList<PairRef | Pair>>(null);
+  useScrollToTop(listRef);
 
   const isWatchlist = listName === 'watchlist';
   const rows: (PairRef | Pair)[] = isWatchlist ? watchlist : (summary?.rankings[listName] ?? []);
@@ -72,18 +76,25 @@ export default function MarketScreen(): ReactElement {
         )}
         <View style={styles.column}>
           <FlatList
+            ref={listRef}
             data={rows}
             keyExtractor={getPairId}
             keyboardShouldPersistTaps="handled"
             onViewableItemsChanged={onViewableItemsChanged}
             refreshControl={refreshControl}
+            // Android dismisses a modal whose host view is clipped, as when the keyboard opens.
+            removeClippedSubviews={false}
             windowSize={7}
             contentContainerStyle={styles.list}
             ListHeaderComponent={
               <View style={styles.listHeader}>
                 {!hasTwoColumns && <MarketOverview />}
                 <MarketListTabs listName={listName} onSelect={setListName} />
-                <WatchlistBanner pairs={pairs} onRetry={refreshAll} />
+                {isWatchlist ? (
+                  <WatchlistBanner pairs={pairs} onRetry={refreshAll} />
+                ) : (
+                  <RankingBanner onRetry={refreshAll} />
+                )}
               </View>
             }
             ListEmptyComponent={

@@ -11,7 +11,8 @@ export type WatchStatus =
 
 /** `failed` means that no request has succeeded yet. */
 export type FeedStatus =
-  { kind: 'loading' | 'live' | 'failed' } | { kind: 'stale'; updatedAt: number };
+  | { kind: 'loading' | 'live' | 'failed' }
+  | { kind: 'stale'; updatedAt: number; hasFailed: boolean };
 
 export const selectWatchedExchanges = createSelector(
   [(state: RootState) => state.listings.watches],
@@ -43,12 +44,13 @@ export function selectWatchStatus(state: RootState, exchange: ExchangeId): Watch
 /** Returns a new object on each call. */
 export function selectBackendFeedStatus(state: RootState, now: number): FeedStatus {
   const { succeededAt, failureCount } = state.listingChecks.feed;
+  const hasFailed = failureCount > 0;
   if (succeededAt === null) {
-    return { kind: failureCount > 0 ? 'failed' : 'loading' };
+    return { kind: hasFailed ? 'failed' : 'loading' };
   }
   const isOverdue = isExpired(succeededAt, now) && selectPausedUntil(state, now) === null;
-  return failureCount > 0 || isOverdue
-    ? { kind: 'stale', updatedAt: succeededAt }
+  return hasFailed || isOverdue
+    ? { kind: 'stale', updatedAt: succeededAt, hasFailed }
     : { kind: 'live' };
 }
 
@@ -61,5 +63,7 @@ export function selectDeviceFeedStatus(state: RootState): FeedStatus {
     return { kind: 'live' };
   }
   const { succeededAt } = failedCheck;
-  return succeededAt === null ? { kind: 'failed' } : { kind: 'stale', updatedAt: succeededAt };
+  return succeededAt === null
+    ? { kind: 'failed' }
+    : { kind: 'stale', updatedAt: succeededAt, hasFailed: true };
 }
