@@ -1,7 +1,8 @@
+import { DAY_MS } from '@goldwick/market-data';
 import { i18n } from '../../mobile/src/i18n/translations';
 import { test } from '../e2e/fixtures';
 import { ScreenAudit } from './languages/ScreenAudit';
-import { visitAllScreens } from './languages/screenVisits';
+import { visitAllScreens, visitTabs } from './languages/screenVisits';
 
 const VARIANTS = [
   { name: 'de-360', language: 'de', width: 360, height: 780, isTv: false },
@@ -14,13 +15,36 @@ const VARIANTS = [
   { name: 'en-tv', language: 'en', width: 960, height: 540, isTv: true },
 ];
 
-for (const { name, language, width, height, isTv } of VARIANTS) {
-  test(`every screen in ${name}`, async ({ preview, page }) => {
-    test.slow();
-    await page.setViewportSize({ width, height });
-    await preview.openPage({ seed: 'sample', language, ...(isTv && { tv: '1' }) });
+async function startAudit(preview, { name, language, width, height, isTv }, seed) {
+  await preview.page.setViewportSize({ width, height });
+  await preview.openPage({ seed, language, ...(isTv && { tv: '1' }) });
+  return new ScreenAudit(preview.page, i18n.getFixedT(language), name);
+}
 
-    await visitAllScreens(new ScreenAudit(page, i18n.getFixedT(language), name), isTv);
+for (const variant of VARIANTS) {
+  test(`every screen in ${variant.name}`, async ({ preview }) => {
+    test.slow();
+
+    await visitAllScreens(await startAudit(preview, variant, 'sample'), variant.isTv);
+  });
+
+  test(`tabs of a fresh install in ${variant.name}`, async ({ preview }) => {
+    await visitTabs(await startAudit(preview, variant, 'empty'), 'empty');
+  });
+
+  test(`tabs while offline and without notifications in ${variant.name}`, async ({
+    preview,
+    page,
+  }) => {
+    const audit = await startAudit(preview, variant, 'sample');
+    await preview.setAirplaneMode(true);
+    await preview.advanceClock(DAY_MS);
+    await page.evaluate(() => {
+      window.goldwick.device.notifier.permission = 'denied';
+      window.goldwick.returnFromSystemSettings();
+    });
+
+    await visitTabs(audit, 'offline');
   });
 }
 

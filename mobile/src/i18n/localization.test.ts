@@ -50,3 +50,20 @@ test.each([
   expect(t('listings.title')).toBe(expectedTitle);
   expect(formatter.formatMonthDay(afternoonTime)).toBe(expectedDate);
 });
+
+test.each([
+  ['en', 'Friday, Jan 8'],
+  ['ru', 'Пятница, 8 янв.'],
+  ['tr', '8 Oca Cuma'],
+  ['ja', '1月8日 金曜日'],
+])('formats a weekday heading in %s', (language, expected) => {
+  const { formatter } = createLocalization(language, buildDeviceLocale());
+
+  expect(formatter.formatWeekdayDate(afternoonTime)).toBe(expected);
+});
+
+test('joins a Japanese date and time without a comma', () => {
+  const { formatter } = createLocalization('ja', buildDeviceLocale());
+
+  expect(formatter.formatDateTime(afternoonTime)).toBe('1月8日 14:32');
+});

@@ -154,3 +154,11 @@ export async function visitAllScreens(audit: ScreenAudit, isTv: boolean) {
   // Last, because the chart hides the tab bar on a phone in landscape.
   await visitCharts(audit);
 }
+
+/** Captures the five tabs in their current state. */
+export async function visitTabs(audit: ScreenAudit, stateName: string) {
+  for (const tab of ['market', 'portfolio', 'alerts', 'more', 'charts']) {
+    await audit.clickTab(`common.tab.${tab}`);
+    await audit.captureScreen(`${stateName}-${tab}`, 1);
+  }
+}
