@@ -1,6 +1,7 @@
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ThemedText from '../mobile/src/components/common/ThemedText';
+import ThemedIcon from '../mobile/src/components/common/ThemedIcon';
 import { palette, radii, sizes, space, tints } from '../mobile/src/theme';
 
 /** An `AdSlot` with the height of a standard banner. */
@@ -8,9 +9,7 @@ export default function AdPlaceholder(): ReactElement {
   return (
     <View accessible role="complementary" aria-label="Advertisement" style={styles.banner}>
       <View style={styles.badge}>
-        <ThemedText variant="bodySmall" weight="bold" color="textSecondary">
-          Ad
-        </ThemedText>
+        <ThemedIcon icon={Megaphone} size={sizes.iconSmall} />
       </View>
       <View style={styles.lines}>
         <View style={[styles.line, styles.titleLine]} />

@@ -38,3 +38,7 @@ body {
   inset: 0;
   border-radius: inherit;
 }
+/* Android focuses no button on touch, so only keyboard focus shows the ring. */
+:focus:not(:focus-visible) {
+  outline: none !important;
+}
