@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { buildBackupText } from '../../fixtures/backups';
 import { buildHoldings } from '../../fixtures/holdings';
 import type { ScreenAudit } from './ScreenAudit';
@@ -75,7 +76,7 @@ async function visitTools(audit: ScreenAudit) {
   await audit.clickButton(CLOSE);
   await audit.clickButton(BACK);
   await audit.clickButton('settings.tool.News');
-  await audit.page.getByText(audit.t('news.moreStories')).waitFor();
+  await expect.poll(() => audit.listNewsTitles()).not.toEqual([]);
   await audit.captureScreen('News', 1);
   const [leadTitle] = await audit.listNewsTitles();
   await audit.page.getByText(leadTitle).last().click();
