@@ -106,6 +106,20 @@ test.each([
   },
 );
 
+test('does not fire on earlier history when armed on a halted pair after a clock change', async () => {
+  const scenario = await startAlertScenario({ '11:57': 70_100, '11:58': 69_900 });
+  await scenario.pollAt('11:00');
+  scenario.market.clockOffsetMs = 5 * MINUTE_MS;
+  jest
+    .spyOn(scenario.market, 'fetchTickers')
+    .mockResolvedValueOnce({ pairs: [], unavailableSymbols: ['BTCUSDT'] });
+  await scenario.armAt('12:00');
+
+  await scenario.runCycleAt('12:15');
+
+  expect(scenario.alert.state).toBe('active');
+});
+
 test('does not fire a re-armed alert on its previous crossing', async () => {
   const scenario = await startAlertScenario(SPIKE_AFTER_NOON);
   await scenario.armAt('12:00');

@@ -72,10 +72,10 @@ export class SoakUser {
     return this.armAlerts(ALERT_IDS.filter(id => !this.alertOracle.isWaiting(id)));
   }
 
-  /** Edits one alert, disables another and deletes a third. */
+  /** Disables one alert, deletes another and gives ten a new target. */
   async changeAlerts() {
-    const [editedId, disabledId, deletedId] = this.sampler.shuffleItems(ALERT_IDS);
-    await this.armAlerts([editedId]);
+    const [disabledId, deletedId, ...otherIds] = this.sampler.shuffleItems(ALERT_IDS);
+    await this.armAlerts(otherIds.slice(0, 10));
     if (await this.trySave(saveChange(disableAlert(disabledId)))) {
       this.alertOracle.recordDisarming(disabledId);
     }

@@ -12,11 +12,12 @@ type ArmingContext = {
   now: number;
 };
 
-function isClockOffsetCurrent(status: ExchangeStatus, now: number): boolean {
+/** Only a response with a price updates the offset, so `lastSuccessAt` does not date it. */
+function isClockOffsetCurrent(status: ExchangeStatus, ticker: Pair | null, now: number): boolean {
   return (
     status.clockOffsetMs !== null &&
     status.failure === null &&
-    !hasElapsed(status.lastSuccessAt, CLOCK_OFFSET_MAX_AGE_MS, now)
+    !hasElapsed(ticker?.updatedAt ?? null, CLOCK_OFFSET_MAX_AGE_MS, now)
   );
 }
 
@@ -37,7 +38,7 @@ export function buildArmedAlert(
     // Consecutive armings need different arming keys.
     armedAt: armedAt === previousArmedAt ? armedAt + 1 : armedAt,
   };
-  return isClockOffsetCurrent(exchangeStatus, now)
+  return isClockOffsetCurrent(exchangeStatus, cachedTicker, now)
     ? alert
     : { ...alert, armingEstimate: { localTime: now, minTime } };
 }
