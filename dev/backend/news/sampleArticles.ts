@@ -199,4 +199,25 @@ export const SAMPLE_PUBLICATIONS: SamplePublication[] = [
       },
     ],
   },
+  {
+    slug: 'candle-herald',
+    name: 'Вестник свечей',
+    language: 'ru',
+    articles: [
+      {
+        slug: 'bitcoin-range-ru',
+        title: 'Биткоин держится в диапазоне, а объём торгов вырос до максимума за три месяца',
+        ageMinutes: 28,
+        thumbnail: { motif: 'candles', hue: 40 },
+        paragraphs: ['Цена пятый день почти не меняется, хотя спотовый объём заметно вырос.'],
+      },
+      {
+        slug: 'stablecoin-supply-ru',
+        title: 'Предложение стейблкоинов растёт девятую неделю подряд',
+        ageMinutes: 210,
+        thumbnail: { motif: 'coins', hue: 160 },
+        paragraphs: ['Большая часть новых монет хранится вне бирж и используется для платежей.'],
+      },
+    ],
+  },
 ];
