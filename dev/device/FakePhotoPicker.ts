@@ -5,7 +5,7 @@ const SAMPLE_PHOTO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="600" he
 <path d="M0 0h60v60H0z" fill="url(#sky)"/><circle cx="41" cy="32" r="7" fill="#FFF3D0"/>
 <path d="M0 40l11-13 9 9 7-6 14 12 9-7 10 8v17H0z" fill="#5A3670"/><path d="M0 49l15-9 14 8 12-5 19 8v9H0z" fill="#271C45"/></svg>`;
 
-export const SAMPLE_PHOTO_URI = `data:image/svg+xml;base64,${btoa(SAMPLE_PHOTO_SVG)}`;
+const SAMPLE_PHOTO_URI = `data:image/svg+xml;base64,${btoa(SAMPLE_PHOTO_SVG)}`;
 
 /** Every pick yields the same drawn landscape under a new file name. */
 export class FakePhotoPicker implements PhotoPicker {

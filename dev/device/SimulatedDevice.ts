@@ -14,7 +14,7 @@ import { FakeScheduler } from './FakeScheduler';
 import { FakeWidgetHost } from './FakeWidgetHost';
 import { MemoryStorage } from './MemoryStorage';
 
-export type EventHandler = (event: BackgroundEvent) => Promise<void>;
+type EventHandler = (event: BackgroundEvent) => Promise<void>;
 
 /** Stands in for Android and the app's Kotlin code. It outlives the app's process, as they do. */
 export class SimulatedDevice implements Device, Haptics {

@@ -9,7 +9,7 @@ import { callSimulatorControl } from '../../simulator/SimulatorControls';
 
 export type SharedItem = { name: string; url: string };
 
-export type AppProcess = { store: AppStore; saveChange(action: UnknownAction): Promise<void> };
+type AppProcess = { store: AppStore; saveChange(action: UnknownAction): Promise<void> };
 
 /**
  * The simulated phone of one browser tab. On /launcher it lives in the top window and the app's
