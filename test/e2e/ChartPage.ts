@@ -1,9 +1,19 @@
+import { HOUR_MS } from '@goldwick/market-data';
 import type { Locator, Page } from '@playwright/test';
 import { expect, test as previewTest } from './fixtures';
 import type { Preview, PreviewQuery } from './Preview';
 import { TouchScreen } from './TouchScreen';
 
 const REST_DURATION_MS = 500;
+
+/** `candleTime` is a past UTC time without a year, such as `Jan 8, 14:00`. */
+export function getAgeInHours(candleTime: string) {
+  const year = new Date().getUTCFullYear();
+  const time = [year, year - 1]
+    .map(item => Date.parse(`${candleTime.replace(',', ` ${item}`)} UTC`))
+    .find(item => item <= Date.now());
+  return (Date.now() - time) / HOUR_MS;
+}
 
 /** The Charts tab. Points are given as shares of the chart's width and height. */
 class ChartPage {

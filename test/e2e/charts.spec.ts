@@ -1,6 +1,5 @@
-import { HOUR_MS } from '@goldwick/market-data';
 import sharp from 'sharp';
-import { test } from './ChartPage';
+import { getAgeInHours, test } from './ChartPage';
 import { expect } from './fixtures';
 
 const PNG_SIGNATURE = '89504e470d0a1a0a';
@@ -16,15 +15,6 @@ async function countPixels(image: sharp.Sharp, hexColor: string) {
 
 function parsePrice(text: string) {
   return Number(text.replaceAll(',', ''));
-}
-
-/** `candleTime` is a past UTC time without a year, such as `Jan 8, 14:00`. */
-function getAgeInHours(candleTime: string) {
-  const year = new Date().getUTCFullYear();
-  const time = [year, year - 1]
-    .map(item => Date.parse(`${candleTime.replace(',', ` ${item}`)} UTC`))
-    .find(item => item <= Date.now());
-  return (Date.now() - time) / HOUR_MS;
 }
 
 test('acceptance 9: the landscape chart fills the width, and sharing gives a PNG', async ({
@@ -161,25 +151,4 @@ test.describe('west of Greenwich', () => {
 
     expect(date.toUTCString()).toMatch(/^Mon/);
   });
-});
-
-test('the TV buttons zoom, pan and move the crosshair from the keyboard', async ({
-  chart,
-  page,
-}) => {
-  const pressButton = (name: string) => page.getByRole('button', { name }).press('Enter');
-  const readCrosshairAge = async () => getAgeInHours(await chart.readCrosshairTime());
-  await page.setViewportSize({ width: 960, height: 540 });
-  await chart.openPair({ tv: '1' });
-
-  await pressButton('Zoom in');
-  await expect.poll(() => chart.readCandleWidth()).toBeCloseTo(10.5, 0);
-  await pressButton('Show earlier');
-  await chart.waitForRest();
-  await pressButton('Show crosshair');
-  const firstAge = await readCrosshairAge();
-  await pressButton('Previous candle');
-
-  expect(firstAge).toBeGreaterThan(10);
-  await expect.poll(readCrosshairAge).toBeCloseTo(firstAge + 1, 0);
 });
