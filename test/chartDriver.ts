@@ -37,10 +37,16 @@ export async function openLink(app: TestApp, url: string) {
 }
 
 /** Jest has no layout engine, so the size is reported explicitly. */
-export async function measureChart(testId = 'chart') {
+export async function measureChart(testId = 'chart', size = CHART_SIZE) {
   const view = screen.getByTestId(testId, { includeHiddenElements: true });
-  fireEvent(view, 'layout', { nativeEvent: { layout: CHART_SIZE } });
+  fireEvent(view, 'layout', { nativeEvent: { layout: size } });
   await advanceTime(100);
+}
+
+export async function rotateToLandscape() {
+  act(() => Dimensions.set({ window: { ...WINDOW_SIZE, width: 844, height: 390 } }));
+  await measureChart('chart', { width: 580, height: 300 });
+  await advanceTime(300);
 }
 
 export async function openChartsTab(app: TestApp, url = BTC_CHART_LINK) {

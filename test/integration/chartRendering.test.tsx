@@ -9,6 +9,7 @@ import {
   panChart,
   pressControl,
   renderChart,
+  rotateToLandscape,
   serveCloses,
   startChartApp,
 } from '../chartDriver';
@@ -115,6 +116,17 @@ describe('viewport', () => {
     expect(listPriceLabels()).toEqual(['69,760', '69,770', '69,780', '69,790']);
   });
 
+  test('pans without drawing the series again while the axes are unchanged', async () => {
+    const buildCandlePaths = jest.spyOn(seriesPaths, 'buildCandlePaths');
+    serveCloses(app, Array(300).fill(69_900));
+    await renderChart(app);
+
+    await panChart(21);
+
+    expect(screen.getByRole('button', { name: 'Back to latest' })).toBeOnTheScreen();
+    expect(buildCandlePaths).toHaveBeenCalledTimes(1);
+  });
+
   test('returns to the latest candle with its button', async () => {
     await renderChart(app);
     await panChart(700);
@@ -132,6 +144,17 @@ describe('viewport', () => {
 
     expect(app.state.candles.seriesByKey['binance:BTCUSDT:1h'].candles).toHaveLength(600);
     expect(screen.getByTestId('candle-tooltip')).toHaveTextContent(/Close69,650.00/);
+  });
+
+  test('covers half of a widened plot with the oldest candles', async () => {
+    serveCloses(app, buildRisingPrices(100));
+    await renderChart(app);
+    await panChart(2000);
+
+    await rotateToLandscape();
+    await moveCrosshair({ x: 570, y: 100 });
+
+    expect(screen.getByTestId('candle-tooltip')).toHaveTextContent(/Close69,837.00/);
   });
 
   test('follows a new candle', async () => {
@@ -190,6 +213,15 @@ describe('crosshair', () => {
     await advanceTime(5000);
 
     expect(screen.getAllByTestId('crosshair-tag')[0]).toHaveTextContent('69,900.00');
+  });
+
+  test('hides when a resize moves its candle', async () => {
+    await renderChart(app);
+    await moveCrosshair(LAST_CANDLE_POINT);
+
+    await rotateToLandscape();
+
+    expect(screen.queryByTestId('candle-tooltip')).not.toBeOnTheScreen();
   });
 
   test('plays one haptic tick per candle', async () => {

@@ -99,6 +99,16 @@ test.each([
   expect(app.markets.binance.fetchCandles).not.toHaveBeenCalled();
 });
 
+test('returns to the saved pair when the tab is opened after an invalid link', async () => {
+  await openChartsTab(app);
+  await openLink(app, 'goldwick://chart?exchange=unknown&symbol=BTCUSDT');
+  await pressControl('tab', 'Market');
+
+  await pressControl('tab', 'Charts');
+
+  expect(getPairButton()).toHaveTextContent(/BTC\/USDT/);
+});
+
 test('resolves a link on retry after the connection returns', async () => {
   app.markets.okx.failRequests();
   await openChartsTab(app, 'goldwick://chart?exchange=okx&symbol=SOLUSDT');

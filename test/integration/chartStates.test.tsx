@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@goldwick/market-data';
 import { screen } from '@testing-library/react-native';
 import {
   listPriceLabels,
@@ -6,6 +7,7 @@ import {
   panChart,
   pressControl,
   renderChart,
+  rotateToLandscape,
   serveCloses,
   startChartApp,
 } from '../chartDriver';
@@ -50,6 +52,21 @@ describe('loading', () => {
 
     expect(app.state.candles.seriesByKey['binance:BTCUSDT:15m']).toBeDefined();
     expect(listPriceLabels()).toEqual(['960', '970', '980', '990']);
+  });
+
+  test('marks the price of old cached candles as stale while they reload', async () => {
+    serveCloses(app, buildRisingPrices(300, 1000), '1m');
+    await renderChart(app);
+    await pressControl('tab', '1 minute');
+    await pressControl('tab', '1 hour');
+    jest.setSystemTime(Date.now() + 10 * MINUTE_MS);
+    delayResponses(2000);
+
+    await pressControl('tab', '1 minute');
+    await measureChart();
+
+    expect(screen.queryByTestId('lastPrice-tag')).not.toBeOnTheScreen();
+    expect(screen.getByTestId('stalePrice-tag')).toHaveTextContent('1,000.00');
   });
 
   test('says so when the pair has no candles', async () => {
@@ -161,4 +178,14 @@ describe('sharing', () => {
 
     expect(screen.getByText('Couldn’t share the chart. Try again.')).toBeOnTheScreen();
   });
+});
+
+test('offers "Set alert" while the side menu is collapsed', async () => {
+  await renderChart(app);
+  await rotateToLandscape();
+  await pressControl('button', 'Hide menu');
+
+  await pressControl('button', 'Set alert');
+
+  expect(screen.getByText('Target price')).toBeOnTheScreen();
 });

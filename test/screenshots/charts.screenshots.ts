@@ -52,9 +52,24 @@ test('chart with extreme prices at 320 dp', async ({ chart, page }) => {
   await page.setViewportSize({ width: 320, height: 640 });
   await chart.openPair({ clock: '12' }, 'binance', 'SHIBUSDT');
   await saveScreenshot(page, 'chart-small-price');
+  await chart.startLongPress(0.3, 0.3);
+  await chart.touchScreen.endTouch();
+  await saveScreenshot(page, 'chart-small-crosshair');
   await chart.scalePrices(1_650_000_000);
   await chart.openPair();
   await saveScreenshot(page, 'chart-large-price');
+});
+
+test('chart in the alert form', async ({ chart, page }) => {
+  await chart.openPair();
+  await page.getByRole('button', { name: 'Set alert' }).click();
+  await saveScreenshot(page, 'chart-alert-form');
+  const targetField = page.getByRole('textbox', { name: /Target price/ });
+  await targetField.fill('72000');
+  await saveScreenshot(page, 'chart-alert-form-near');
+  await page.setViewportSize({ width: 320, height: 640 });
+  await targetField.fill('250000');
+  await saveScreenshot(page, 'chart-alert-form-distant');
 });
 
 test('chart states', async ({ chart, page, preview, simulator }) => {

@@ -9,6 +9,7 @@ const BORDER_WIDTH = 1;
 
 const TEXT_COLORS = {
   lastPrice: 'textOnFill',
+  stalePrice: 'textOnFill',
   alert: 'statusInfo',
   crosshair: 'textOnFill',
 } satisfies Record<string, ColorToken>;
@@ -45,6 +46,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.x1,
   },
   lastPrice: { backgroundColor: palette.accent, borderColor: palette.accent },
+  stalePrice: { backgroundColor: palette.textSecondary, borderColor: palette.textSecondary },
   alert: { backgroundColor: palette.background, borderColor: palette.statusInfo },
   crosshair: { backgroundColor: palette.textPrimary, borderColor: palette.textPrimary },
 });

@@ -1,10 +1,11 @@
 import type { PairRef } from '@goldwick/market-data';
+import BellPlus from 'lucide-react-native/icons/bell-plus';
 import PanelLeftClose from 'lucide-react-native/icons/panel-left-close';
 import PanelLeftOpen from 'lucide-react-native/icons/panel-left-open';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Star from 'lucide-react-native/icons/star';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatPairName } from '../../domain/pairs/formatPairName';
@@ -25,18 +26,27 @@ type Props = {
   pair: PairRef;
   isLandscape: boolean;
   canShare: boolean;
+  canSetAlert: boolean;
   onChoosePair: () => void;
+  onSetAlert: () => void;
   onShare: () => void;
   onRefresh: () => void;
 };
 
 /** A TV has no share sheet, and shows a refresh button in its position. */
-function HeaderActions({ pair, canShare, onShare, onRefresh }: Props): ReactElement {
+function HeaderActions({
+  pair,
+  canShare,
+  onShare,
+  onRefresh,
+  children,
+}: PropsWithChildren<Props>): ReactElement {
   const { t } = useTranslation();
   const { isTv } = useServices().device;
   const { isListed, label, togglePair } = useWatchlistToggle(pair);
   return (
     <View style={styles.actions}>
+      {children}
       <CircleButton
         icon={Star}
         label={label}
@@ -91,7 +101,16 @@ function LandscapeHeader(props: Props): ReactElement {
         )}
         <InlinePrice pair={props.pair} />
       </View>
-      <HeaderActions {...props} />
+      <HeaderActions {...props}>
+        {isSideMenuCollapsed && (
+          <CircleButton
+            icon={BellPlus}
+            label={t('charts.setAlert')}
+            isDisabled={!props.canSetAlert}
+            onPress={props.onSetAlert}
+          />
+        )}
+      </HeaderActions>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useId, type ReactElement } from 'react';
+import { memo, useId, type ReactElement } from 'react';
 import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import type { ChartLayout } from '../../domain/chart/chartLayout';
 import {
@@ -86,7 +86,7 @@ function CloseLine({ layout }: Props): ReactElement {
 }
 
 /** Draws any number of candles with a fixed number of SVG nodes. */
-export default function ChartSeries({ layout }: Props): ReactElement {
+function ChartSeries({ layout }: Props): ReactElement {
   const { chartType, hasVolume } = layout.options;
   return (
     <SeriesCanvas layout={layout}>
@@ -95,3 +95,5 @@ export default function ChartSeries({ layout }: Props): ReactElement {
     </SeriesCanvas>
   );
 }
+
+export default memo(ChartSeries);

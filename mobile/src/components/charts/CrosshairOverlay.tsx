@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ChartLayout } from '../../domain/chart/chartLayout';
 import { PRICE_TAG_HEIGHT } from '../../domain/chart/priceLevels';
-import { clampValue, getPositionX } from '../../domain/chart/viewport';
+import { clampValue, getPositionX, type Viewport } from '../../domain/chart/viewport';
 import { space } from '../../theme';
 import { useFormatter } from '../hooks/storeHooks';
 import AxisTag, { getPriceTagStyle } from './AxisTag';
@@ -16,6 +16,7 @@ const TIME_TAG_SLOT_WIDTH = 128;
 
 type Props = {
   layout: ChartLayout;
+  viewport: Viewport;
   pair: PairRef;
   timeframe: Timeframe;
   candle: Candle;
@@ -25,6 +26,7 @@ type Props = {
 
 export default function CrosshairOverlay({
   layout,
+  viewport,
   pair,
   timeframe,
   candle,
@@ -32,7 +34,7 @@ export default function CrosshairOverlay({
   price,
 }: Props): ReactElement {
   const formatter = useFormatter();
-  const { viewport, plotWidth, plotHeight, priceScale } = layout;
+  const { plotWidth, plotHeight, priceScale } = layout;
   const x = clampValue(getPositionX(position, viewport, plotWidth), 0, plotWidth);
   const y = clampValue(priceScale.getY(price), 0, plotHeight);
   const timeText = formatCandleTime(candle.openTime, timeframe, formatter);

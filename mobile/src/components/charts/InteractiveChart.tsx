@@ -1,9 +1,16 @@
 import type { PairRef, Timeframe } from '@goldwick/market-data';
-import { useEffect, useImperativeHandle, useMemo, type ReactElement, type Ref } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CandleSeries } from '../../domain/chart/candleSeries';
-import { buildChartLayout } from '../../domain/chart/chartLayout';
 import type { ChartOptions } from '../../domain/chart/chartSettings';
+import { createCachedLayoutBuilder } from '../../domain/chart/layoutCache';
 import { getPositionX } from '../../domain/chart/viewport';
 import { useServices } from '../../platform/ServicesContext';
 import ChartAccessibilityTarget from './ChartAccessibilityTarget';
@@ -22,6 +29,7 @@ import { useCrosshair } from './useCrosshair';
 import { usePlotSize } from './usePlotSize';
 
 const ALERT_FIT_RATIO = 0.3;
+const OVERSCAN_WIDTH = 64;
 
 /** State that changes on every frame, which the screen reads only when a button is pressed. */
 export type ChartHandle = { crosshairPrice: number | null; visibleRange: VisibleRange };
@@ -62,20 +70,18 @@ export default function InteractiveChart({
     initialCandleSpacing,
   );
 
-  const layout = useMemo(
-    () =>
-      buildChartLayout({
-        series,
-        viewport,
-        options,
-        plotWidth,
-        plotHeight,
-        priceDecimals,
-        alertPrices,
-        alertFitRatio: ALERT_FIT_RATIO,
-      }),
-    [alertPrices, options, plotHeight, plotWidth, priceDecimals, series, viewport],
-  );
+  const [buildLayout] = useState(createCachedLayoutBuilder);
+  const layout = buildLayout({
+    series,
+    viewport,
+    options,
+    plotWidth,
+    plotHeight,
+    overscanWidth: OVERSCAN_WIDTH,
+    priceDecimals,
+    alertPrices,
+    alertFitRatio: ALERT_FIT_RATIO,
+  });
 
   const { crosshair, setCrosshair, handlePointerChange } = useCrosshair(layout);
   const commands = useMemo(
@@ -119,7 +125,12 @@ export default function InteractiveChart({
       <View testID="chart" onLayout={handleLayout} style={styles.fill}>
         {layout && (
           <>
-            <ChartPlot layout={layout} timeframe={timeframe} liveViewport={liveViewport} />
+            <ChartPlot
+              layout={layout}
+              timeframe={timeframe}
+              viewport={viewport}
+              liveViewport={liveViewport}
+            />
             {!isTv && (
               <ChartAccessibilityTarget pair={pair} timeframe={timeframe} commands={commands} />
             )}
@@ -135,7 +146,13 @@ export default function InteractiveChart({
               <LatestButton plotWidth={plotWidth} onPress={commands.showLatest} />
             )}
             {selection && (
-              <CrosshairOverlay layout={layout} pair={pair} timeframe={timeframe} {...selection} />
+              <CrosshairOverlay
+                layout={layout}
+                viewport={viewport}
+                pair={pair}
+                timeframe={timeframe}
+                {...selection}
+              />
             )}
           </>
         )}

@@ -32,7 +32,7 @@ const PriceTick = memo(function PriceTickContent({
 type Props = { layout: ChartLayout };
 
 /** The grid lines and their labels. A label that a tag would overlap is omitted. */
-export default function PriceAxis({ layout }: Props): ReactElement[] {
+function PriceAxis({ layout }: Props): ReactElement[] {
   const { priceScale, priceLevels, plotWidth } = layout;
   return priceScale.ticks.map(price => {
     const y = priceScale.getY(price);
@@ -51,6 +51,8 @@ export default function PriceAxis({ layout }: Props): ReactElement[] {
     );
   });
 }
+
+export default memo(PriceAxis);
 
 const styles = StyleSheet.create({
   tick: {

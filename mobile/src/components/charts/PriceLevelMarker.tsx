@@ -10,6 +10,11 @@ import DashedLine from './DashedLine';
 
 const BELL_SIZE = 12;
 const ARROWS = { above: '↑ ', inside: '', below: '↓ ' };
+const LINE_COLORS = {
+  lastPrice: 'accent',
+  stalePrice: 'textSecondary',
+  alert: 'statusInfo',
+} as const;
 
 type Props = PriceLevel & { plotWidth: number; priceDecimals: number };
 
@@ -24,7 +29,7 @@ function PriceLevelMarker({
 }: Props): ReactElement {
   const formatter = useFormatter();
   const hasLine = placement === 'inside';
-  const color = kind === 'alert' ? 'statusInfo' : 'accent';
+  const color = LINE_COLORS[kind];
   return (
     <>
       {hasLine && (

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { OVERSCAN_WIDTH, type ChartLayout } from '../../domain/chart/chartLayout';
+import type { ChartLayout } from '../../domain/chart/chartLayout';
 import { buildLinePath } from '../../domain/chart/seriesPaths';
 import { MOVING_AVERAGE_COLORS } from './movingAverageColors';
 
@@ -9,15 +9,16 @@ type Props = { layout: ChartLayout; children: ReactNode };
 
 /** An SVG in plot coordinates that includes the overscan. It draws the moving averages over `children`. */
 export default function SeriesCanvas({ layout, children }: Props): ReactElement {
-  const { candles, getX, priceScale, movingAverages, plotWidth, plotHeight } = layout;
-  const width = plotWidth + 2 * OVERSCAN_WIDTH;
+  const { candles, getX, priceScale, movingAverages, plotWidth, plotHeight, overscanWidth } =
+    layout;
+  const width = plotWidth + 2 * overscanWidth;
   return (
     <Svg
       testID="chart-series"
       width={width}
       height={plotHeight}
-      viewBox={`${-OVERSCAN_WIDTH} 0 ${width} ${plotHeight}`}
-      style={styles.canvas}
+      viewBox={`${-overscanWidth} 0 ${width} ${plotHeight}`}
+      style={[styles.canvas, { left: -overscanWidth }]}
     >
       {children}
       {movingAverages.map(({ period, values }) => (
@@ -36,5 +37,5 @@ export default function SeriesCanvas({ layout, children }: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  canvas: { left: -OVERSCAN_WIDTH, position: 'absolute', top: 0 },
+  canvas: { position: 'absolute', top: 0 },
 });

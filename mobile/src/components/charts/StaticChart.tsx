@@ -41,6 +41,7 @@ export default function StaticChart({
   const { handleLayout, ...plotSize } = usePlotSize(series.candles, priceDecimals, timeAxisHeight);
   const layout = buildChartLayout({
     ...plotSize,
+    overscanWidth: 0,
     series,
     viewport: { endPosition, candleSpacing: plotSize.plotWidth / candleCount },
     options,

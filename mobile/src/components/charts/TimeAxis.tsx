@@ -1,8 +1,9 @@
 import type { Timeframe } from '@goldwick/market-data';
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ChartLayout } from '../../domain/chart/chartLayout';
 import { listTimeLabels, TIME_LABEL_WIDTH, type TimeLabel } from '../../domain/chart/timeAxis';
+import { getPanDistance, type Viewport } from '../../domain/chart/viewport';
 import type { Formatter } from '../../i18n/localization';
 import { useFormatter } from '../hooks/storeHooks';
 import AxisText from './AxisText';
@@ -12,7 +13,7 @@ export const TIME_AXIS_HEIGHT = 24;
 /** A label whose centre is closer to an edge of the plot would be clipped. */
 const EDGE_MARGIN = 24;
 
-type LabelProps = Pick<TimeLabel, 'time' | 'unit'>;
+type LabelProps = Pick<TimeLabel, 'time' | 'unit'> & { x: number };
 
 function formatTimeLabel({ time, unit }: LabelProps, formatter: Formatter): string {
   switch (unit) {
@@ -27,21 +28,38 @@ function formatTimeLabel({ time, unit }: LabelProps, formatter: Formatter): stri
   }
 }
 
-/** Memoized, because a pan moves the labels without changing them. */
-const TimeLabelText = memo(function TimeLabelContent(label: LabelProps) {
-  return <AxisText testID="time-label">{formatTimeLabel(label, useFormatter())}</AxisText>;
+const TimeAxisLabel = memo(function TimeAxisLabelContent(label: LabelProps) {
+  return (
+    <View style={[styles.label, { left: label.x - TIME_LABEL_WIDTH / 2 }]}>
+      <AxisText testID="time-label">{formatTimeLabel(label, useFormatter())}</AxisText>
+    </View>
+  );
 });
 
-type Props = { layout: ChartLayout; timeframe: Timeframe };
+type Props = {
+  layout: ChartLayout;
+  timeframe: Timeframe;
+  /** Differs from `layout.viewport` while a pan reuses the layout. */
+  viewport?: Viewport;
+};
 
-export default function TimeAxis({ layout, timeframe }: Props): ReactElement[] {
-  const { candles, viewport, getX, plotWidth } = layout;
-  return listTimeLabels(candles, timeframe, viewport.candleSpacing)
-    .filter(({ index }) => getX(index) >= EDGE_MARGIN && getX(index) <= plotWidth - EDGE_MARGIN)
+export default function TimeAxis({
+  layout,
+  timeframe,
+  viewport = layout.viewport,
+}: Props): ReactElement[] {
+  const { candles, getX, plotWidth } = layout;
+  const { candleSpacing } = viewport;
+  const labels = useMemo(
+    () => listTimeLabels(candles, timeframe, candleSpacing),
+    [candles, candleSpacing, timeframe],
+  );
+  const minX = EDGE_MARGIN - getPanDistance(layout.viewport, viewport);
+  const maxX = minX + plotWidth - 2 * EDGE_MARGIN;
+  return labels
+    .filter(({ index }) => getX(index) >= minX && getX(index) <= maxX)
     .map(({ index, time, unit }) => (
-      <View key={time} style={[styles.label, { left: getX(index) - TIME_LABEL_WIDTH / 2 }]}>
-        <TimeLabelText time={time} unit={unit} />
-      </View>
+      <TimeAxisLabel key={time} time={time} unit={unit} x={getX(index)} />
     ));
 }
 

@@ -1,5 +1,6 @@
 import {
   getPairId,
+  MINUTE_MS,
   type MarketSourceErrorKind,
   type PairRef,
   type Timeframe,
@@ -8,7 +9,11 @@ import { useMemo } from 'react';
 import { applyLivePrice, getSeriesKey, type CandleSeries } from '../../domain/chart/candleSeries';
 import { refreshCandles } from '../../tasks/charts/loadCandles';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { useClockValue } from '../hooks/useNow';
 import { usePolling } from '../hooks/usePolling';
+
+/** Longer than every polling interval. */
+const STALE_AGE_MS = 2 * MINUTE_MS;
 
 export type CandleSeriesState = {
   /** Undefined until a cached or fetched series is available. It can have no candles. */
@@ -30,10 +35,12 @@ export function useCandleSeries(
   const ticker = useAppSelector(state => state.prices.tickersById[getPairId(pair)]);
   usePolling(refreshCandles(pair, timeframe), intervalMs, key);
 
-  const series = useMemo(
-    () => (storedSeries && ticker ? applyLivePrice(storedSeries, timeframe, ticker) : storedSeries),
-    [storedSeries, ticker, timeframe],
-  );
+  const isOutdated = useClockValue(now => now - (storedSeries?.updatedAt ?? now) > STALE_AGE_MS);
+  const isStale = isOutdated || errorKind !== undefined;
+  const series = useMemo(() => {
+    const markedSeries = storedSeries && { ...storedSeries, isStale };
+    return markedSeries && ticker ? applyLivePrice(markedSeries, timeframe, ticker) : markedSeries;
+  }, [isStale, storedSeries, ticker, timeframe]);
   return {
     series,
     errorKind,

@@ -7,7 +7,12 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { getLastPosition, type CandleSeries } from '../../domain/chart/candleSeries';
-import { clampViewport, type Viewport, type ViewportBounds } from '../../domain/chart/viewport';
+import {
+  clampViewport,
+  getEndPositionLimits,
+  type Viewport,
+  type ViewportBounds,
+} from '../../domain/chart/viewport';
 
 const ANIMATION = { duration: 200 };
 
@@ -66,6 +71,15 @@ export function useChartViewport(
       endPosition.set(withTiming(lastPosition, ANIMATION));
     }
   }, [endPosition, lastPosition, viewport.endPosition]);
+
+  // A wider plot raises the limit at the oldest candles, to which the next pan would jump.
+  const [minEndPosition] = getEndPositionLimits(bounds, viewport.candleSpacing);
+  const isBeforeLimit = viewport.endPosition < minEndPosition;
+  useEffect(() => {
+    if (isBeforeLimit) {
+      endPosition.set(withTiming(minEndPosition, ANIMATION));
+    }
+  }, [endPosition, isBeforeLimit, minEndPosition]);
 
   const animateViewport = useCallback(
     (target: Viewport) => {

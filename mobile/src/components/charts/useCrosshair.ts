@@ -20,6 +20,10 @@ export function useCrosshair(layout: ChartLayout | null): CrosshairState {
     layoutRef.current = layout;
   });
 
+  // A narrower plot may no longer show the crosshair's candle.
+  const plotWidth = layout?.plotWidth;
+  useEffect(() => setCrosshair(null), [plotWidth]);
+
   const position = crosshair?.position;
   useEffect(() => {
     if (position !== undefined) {

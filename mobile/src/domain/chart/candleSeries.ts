@@ -25,6 +25,8 @@ export type CandleSeries = {
   updatedAt: number;
   /** The state of loading candles before the first one. */
   historyStatus: 'idle' | 'loading' | 'failed' | 'complete';
+  /** Set for display by `useCandleSeries`, never in the store. */
+  isStale?: boolean;
 };
 
 export function getSeriesKey(pair: PairRef, timeframe: Timeframe): string {

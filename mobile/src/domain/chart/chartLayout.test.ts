@@ -9,6 +9,7 @@ function buildLayout(closes: number[], overrides = {}) {
     options: { ...DEFAULT_CHART_SETTINGS.options, hasMovingAverages: false },
     plotWidth: 410,
     plotHeight: 300,
+    overscanWidth: 32,
     priceDecimals: 2,
     alertPrices: [],
     alertFitRatio: 0.3,
@@ -40,3 +41,18 @@ test.each([
 test('has no layout before the plot is measured', () => {
   expect(buildLayout([1, 2], { plotWidth: 0, plotHeight: 0 })).toBeNull();
 });
+
+test.each([
+  ['highest', buildRisingPrices(100, 1000), 5000, 10, 32],
+  ['lowest', buildRisingPrices(100, 1000).reverse(), 5, 245, 223],
+])(
+  'tags a distant alert when the last price is the %s one',
+  (_description, closes, alertPrice, alertTagY, lastPriceY) => {
+    const { priceLevels } = buildLayout(closes, { alertPrices: [alertPrice] });
+
+    expect(priceLevels).toMatchObject([
+      { kind: 'alert', tagY: expect.closeTo(alertTagY) },
+      { kind: 'lastPrice', lineY: expect.closeTo(lastPriceY), tagY: expect.closeTo(lastPriceY) },
+    ]);
+  },
+);

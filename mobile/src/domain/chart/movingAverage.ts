@@ -19,9 +19,10 @@ export function computeMovingAverage(
   const averages: number[] = [];
   let sum = 0;
   closes.forEach((close, index) => {
-    sum += close - (closes[index - period] ?? 0);
+    sum += close;
     if (index >= period - 1) {
       averages.push(sum / period);
+      sum -= closes[index - period + 1] ?? 0;
     }
   });
   return averages;

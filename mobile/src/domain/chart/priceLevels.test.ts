@@ -26,3 +26,9 @@ test('draws alerts with the same target once', () => {
 
   expect(levels.map(level => level.kind)).toEqual(['alert', 'lastPrice']);
 });
+
+test('moves the last price tag off the edge to make room for an alert tag', () => {
+  const levels = listPriceLevels(295, [298], pane);
+
+  expect(levels.map(level => level.tagY)).toEqual([10, 30]);
+});

@@ -8,7 +8,7 @@ const MAX_ALERT_TAG_COUNT = 3;
 
 /** A price that is marked with a line across the plot and a tag on the axis. */
 export type PriceLevel = {
-  kind: 'lastPrice' | 'alert';
+  kind: 'lastPrice' | 'stalePrice' | 'alert';
   price: number;
   /** A level outside the pane has no line, and its tag stays at that edge. */
   placement: 'above' | 'inside' | 'below';
@@ -62,15 +62,22 @@ export function listPriceLevels(
   lastPrice: number,
   alertPrices: readonly number[],
   pane: PricePane,
+  { isStale = false } = {},
 ): PriceLevel[] {
-  const lineY = pane.getY(lastPrice);
-  const tagY = clampTagY(lineY, pane);
   const ascendingPrices = [...new Set(alertPrices)].sort((first, second) => first - second);
   const pricesAbove = ascendingPrices.filter(price => price >= lastPrice);
   const pricesBelow = ascendingPrices.filter(price => price < lastPrice).reverse();
+  const lineY = pane.getY(lastPrice);
+  // The nearest alert of each side always has room for its tag.
+  const tagY = clampValue(
+    clampTagY(lineY, pane),
+    pricesAbove.length > 0 ? 1.5 * PRICE_TAG_HEIGHT : 0,
+    pane.height - (pricesBelow.length > 0 ? 1.5 * PRICE_TAG_HEIGHT : 0),
+  );
+  const kind = isStale ? 'stalePrice' : 'lastPrice';
   return [
     ...stackAlertLevels(pricesAbove, -1, tagY, pane),
     ...stackAlertLevels(pricesBelow, 1, tagY, pane),
-    { kind: 'lastPrice', price: lastPrice, placement: getPlacement(lineY, pane), lineY, tagY },
+    { kind, price: lastPrice, placement: getPlacement(lineY, pane), lineY, tagY },
   ];
 }

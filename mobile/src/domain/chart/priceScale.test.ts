@@ -50,3 +50,10 @@ test.each([false, true])('getPrice inverts getY when isLogarithmic is %p', isLog
 
   expect(getPrice(getY(420))).toBeCloseTo(420);
 });
+
+test('gives a price of zero a finite y below a log scale', () => {
+  const y = createScale(10, 1000, { isLogarithmic: true }).getY(0);
+
+  expect(y).toBeGreaterThan(100);
+  expect(y).toBeLessThan(Infinity);
+});

@@ -100,7 +100,8 @@ export function createPriceScale(options: PriceScaleOptions): PriceScale {
       ...(max / min < MIN_LOG_TICK_RATIO
         ? buildLinearTicks(range, tickCount, minTickStep)
         : buildLogTicks(range, tickCount)),
-      getY: price => bottom - Math.log(price / min) * heightPerLogUnit,
+      // A price of 0 outside the range would give Infinity, on which Android's path parser throws.
+      getY: price => bottom - Math.log(Math.max(price / min, Number.EPSILON)) * heightPerLogUnit,
       getPrice: y => min * Math.exp((bottom - y) / heightPerLogUnit),
     };
   }

@@ -30,6 +30,12 @@ export function getPositionAtX(x: number, viewport: Viewport, plotWidth: number)
   return viewport.endPosition + 0.5 - (plotWidth - x) / viewport.candleSpacing;
 }
 
+/** How far a pan from `previous` to `current` has moved the candles to the right, in dp. */
+export function getPanDistance(previous: Viewport, current: Viewport): number {
+  'worklet';
+  return (previous.endPosition - current.endPosition) * current.candleSpacing;
+}
+
 /** Returns the smallest and the largest `endPosition`. Both are integers. */
 export function getEndPositionLimits(
   { firstPosition, lastPosition, plotWidth }: ViewportBounds,

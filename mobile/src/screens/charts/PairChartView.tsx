@@ -85,7 +85,9 @@ export default function PairChartView({ pair, onChoosePair }: Props): ReactEleme
             pair={pair}
             isLandscape={isLandscape}
             canShare={hasChart}
+            canSetAlert={!isUnavailable}
             onChoosePair={onChoosePair}
+            onSetAlert={openAlertForm}
             onShare={handleShare}
             onRefresh={handleRefresh}
           />

@@ -65,8 +65,11 @@ export function useChartPair(routeParams: RouteParams): ChartPair {
     if (isResolving) {
       return { status: 'resolving' };
     }
+    if (routeParams && handledLink.failure) {
+      return handledLink.failure;
+    }
     const pair = savedPair ?? defaultPair;
-    return handledLink.failure ?? (pair ? { status: 'selected', pair } : { status: 'empty' });
+    return pair ? { status: 'selected', pair } : { status: 'empty' };
   }
 
   return {
