@@ -36,3 +36,17 @@ test('dragging a row reorders the watchlist', async ({ preview, page }) => {
 
   await expect(page.getByLabel(/^Reorder/).nth(2)).toHaveAccessibleName('Reorder BTC/USDT');
 });
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a tap leaves no focus ring', async ({ preview, page }) => {
+    const tab = page.getByRole('tab', { name: 'Gainers' });
+    await preview.openPage();
+
+    await tab.tap();
+
+    await expect(tab).toBeFocused();
+    await expect(tab).toHaveCSS('outline-style', 'none');
+  });
+});

@@ -9,7 +9,7 @@ import {
 import { palette, radii, sizes } from '../../theme';
 import { useHapticTick } from '../hooks/useHapticTick';
 
-type Props = Omit<PressableProps, 'style' | 'children' | 'onPress' | 'onPressOut'> & {
+type Props = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -42,8 +42,6 @@ export default function FocusPressable({
         setHasFocusRing(false);
         onBlur?.(event);
       }}
-      // A mouse click also moves focus, but only D-pad and keyboard users need the ring.
-      onPressOut={event => setHasFocusRing(isShown => isShown && event.type === 'keyup')}
       style={({ pressed }) => [
         styles.pressable,
         style,

@@ -31,6 +31,8 @@ export default function SearchField({
       onChangeText={onChangeQuery}
       autoCapitalize="none"
       autoCorrect={false}
+      // The full-screen editor of a landscape keyboard would hide the results.
+      disableFullscreenUI
       enterKeyHint="search"
       leading={<ThemedIcon icon={Search} />}
       trailing={

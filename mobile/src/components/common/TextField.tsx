@@ -40,7 +40,7 @@ export default function TextField({
         <TextInput
           aria-label={label}
           cursorColor={palette.accent}
-          disableFullscreenUI
+
           placeholderTextColor={palette.textTertiary}
           selectionColor={tints.accentBorder}
           {...inputProps}
