@@ -224,6 +224,15 @@ describe('the dashboard', () => {
     expect(screen.getByText('+28.40%')).toBeOnTheScreen();
   });
 
+  test('marks the total volume as stale when a price request fails', async () => {
+    await renderApp(app);
+    app.markets.binance.failRequests();
+
+    await advanceTime(5000);
+
+    expect(screen.getByText('Stale since 14:32')).toBeOnTheScreen();
+  });
+
   test('shows a banner above a stale ranking', async () => {
     await renderApp(app);
     await pressControl('Top volume', 'tab');

@@ -14,7 +14,11 @@ type MarketSummaryView = {
 
 export function useMarketSummary(): MarketSummaryView {
   const exchange = useAppSelector(selectDashboardExchange);
-  const { summary, errorKind } = useAppSelector(state => state.dashboard.summaries[exchange]);
+  const summaryState = useAppSelector(state => state.dashboard.summaries[exchange]);
+  // The summary is requested once a minute, so another request often finds a failure first.
+  const exchangeErrorKind = useAppSelector(state => state.exchangeStatus[exchange].failure?.kind);
+  const { summary } = summaryState;
+  const errorKind = summaryState.errorKind ?? exchangeErrorKind ?? null;
   const isStale = useClockValue(
     now => summary !== null && (errorKind !== null || isExpired(summary.updatedAt, now)),
   );
