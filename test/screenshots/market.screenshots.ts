@@ -25,7 +25,10 @@ for (const [deviceName, { viewport, query }] of Object.entries(DEVICES)) {
     await page.getByRole('tab', { name: 'Watchlist' }).click();
     await preview.setAirplaneMode(true);
     await preview.advanceClock(120_000);
-    await page.getByText(/prices stale since/).waitFor();
+    await page
+      .getByText(/prices stale since/)
+      .first()
+      .waitFor();
     await saveScreenshot(page, `${prefix}-stale`);
     await page.getByRole('button', { name: 'Edit watchlist' }).click();
     await saveScreenshot(page, `${prefix}-watchlist-editor`);

@@ -7,9 +7,9 @@ import PriceWithChange from '../prices/PriceWithChange';
 import { useRowPrice } from '../prices/useRowPrice';
 import Sparkline from './Sparkline';
 
-type Props = { pair: PairRef; onPress: (pair: PairRef) => void };
+type Props = { pair: PairRef; reservedWidth?: number; onPress: (pair: PairRef) => void };
 
-function WatchlistRow({ pair, onPress }: Props): ReactElement {
+function WatchlistRow({ pair, reservedWidth, onPress }: Props): ReactElement {
   const price = useRowPrice(pair);
   const closes = useAppSelector(state => state.sparklines[getPairId(pair)]?.closes);
   // The live price replaces the close of the candle that is still open.
@@ -23,7 +23,7 @@ function WatchlistRow({ pair, onPress }: Props): ReactElement {
   );
   return (
     <PairRow pair={pair} sparkline={sparkline} onPress={onPress}>
-      <PriceWithChange {...price} />
+      <PriceWithChange {...price} reservedWidth={reservedWidth} />
     </PairRow>
   );
 }

@@ -13,7 +13,7 @@ const ROW_WIDTH_WITHOUT_PRICE = 262;
 const DIGIT_WIDTH = 8;
 
 type Props = RowPrice & {
-  /** The width of the row's other content, such as a button. */
+  /** The part of the window's width that a button or another column takes. */
   reservedWidth?: number;
 };
 

@@ -1,6 +1,7 @@
 import { getPairId, MINUTE_MS, type Pair, type PairRef } from '@goldwick/market-data';
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import AdFooter from '../../components/common/AdFooter';
 import CardListItem from '../../components/common/CardListItem';
@@ -8,10 +9,12 @@ import ScreenLayout from '../../components/common/ScreenLayout';
 import ScreenScrollView from '../../components/common/ScreenScrollView';
 import { useAppDispatch, useAppSelector } from '../../components/hooks/storeHooks';
 import { useOpenChart } from '../../components/hooks/useAppNavigation';
+import { useIsWideLayout } from '../../components/hooks/useIsWideLayout';
 import { usePolling } from '../../components/hooks/usePolling';
 import { usePricePolling } from '../../components/hooks/usePricePolling';
 import { usePullToRefresh } from '../../components/hooks/usePullToRefresh';
 import { useVisibleItems } from '../../components/hooks/useVisibleItems';
+import LatestListings from '../../components/listings/LatestListings';
 import EmptyRanking from '../../components/market/EmptyRanking';
 import EmptyWatchlist from '../../components/market/EmptyWatchlist';
 import MarketHeader from '../../components/market/MarketHeader';
@@ -29,13 +32,19 @@ import { refreshMarketSummary, refreshSentiment } from '../../tasks/market/refre
 import { refreshSparklines } from '../../tasks/market/refreshSparklines';
 import { space } from '../../theme';
 
-/** Two columns beside the side rail, each wide enough for a row with a sparkline. */
-const TWO_COLUMN_MIN_WIDTH = 840;
+/** A column fits a row with a sparkline. */
+const MIN_COLUMN_WIDTH = 360;
+const SIDE_RAIL_WIDTH = 100;
 
 export default function MarketScreen(): ReactElement {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const openChart = useOpenChart();
-  const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH;
+  const { width } = useWindowDimensions();
+  const isWideLayout = useIsWideLayout();
+  const columnWidth = (isWideLayout ? width - SIDE_RAIL_WIDTH : width) / 2;
+  const hasTwoColumns = columnWidth >= MIN_COLUMN_WIDTH;
+  const rowProps = { reservedWidth: hasTwoColumns ? width - columnWidth : 0, onPress: openChart };
   const [listName, setListName] = useState<MarketListName>('watchlist');
   const watchlist = useAppSelector(state => state.watchlist);
   const { exchange, summary, isStale } = useMarketSummary();
@@ -71,6 +80,7 @@ export default function MarketScreen(): ReactElement {
           <View style={styles.column}>
             <ScreenScrollView contentContainerStyle={styles.overview}>
               <MarketOverview />
+              {isWideLayout && <LatestListings title={t('listings.title')} />}
             </ScreenScrollView>
           </View>
         )}
@@ -104,9 +114,9 @@ export default function MarketScreen(): ReactElement {
             renderItem={({ item, index }) => (
               <CardListItem isFirst={index === 0} isLast={index === rows.length - 1}>
                 {'lastPrice' in item ? (
-                  <RankingRow ticker={item} isStale={isStale} onPress={openChart} />
+                  <RankingRow ticker={item} isStale={isStale} {...rowProps} />
                 ) : (
-                  <WatchlistRow pair={item} onPress={openChart} />
+                  <WatchlistRow pair={item} {...rowProps} />
                 )}
               </CardListItem>
             )}

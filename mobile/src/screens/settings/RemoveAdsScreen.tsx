@@ -4,7 +4,7 @@ import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ActionButton from '../../components/common/ActionButton';
 import ListRow from '../../components/common/ListRow';
 import RowGroup from '../../components/common/RowGroup';
@@ -13,10 +13,12 @@ import ScreenLayout from '../../components/common/ScreenLayout';
 import ScreenScrollView from '../../components/common/ScreenScrollView';
 import ThemedText from '../../components/common/ThemedText';
 import { useAppSelector } from '../../components/hooks/storeHooks';
+import { useHasTwoColumns } from '../../components/hooks/useHasTwoColumns';
 import BillingOutcomeBanner from '../../components/settings/BillingOutcomeBanner';
 import BrandHeader from '../../components/settings/BrandHeader';
 import { useBillingRequest, type BillingResult } from '../../components/settings/useBillingRequest';
 import type { StackScreenProps } from '../../config/routes';
+import { space } from '../../theme';
 
 const BENEFITS = [
   { name: 'noAds', icon: MegaphoneOff },
@@ -28,6 +30,7 @@ export default function RemoveAdsScreen({
   navigation,
 }: StackScreenProps<'RemoveAds'>): ReactElement {
   const { t } = useTranslation();
+  const hasTwoColumns = useHasTwoColumns();
   const isAdFree = useAppSelector(state => state.settings.adFree);
   const [result, setResult] = useState<BillingResult | null>(null);
   const { pendingRequest, sendRequest } = useBillingRequest(setResult);
@@ -44,12 +47,13 @@ export default function RemoveAdsScreen({
       {isAdFree ? (
         <ActionButton label={t('common.action.done')} onPress={navigation.goBack} />
       ) : (
-        <>
+        <View style={hasTwoColumns ? styles.buttonRow : styles.buttonColumn}>
           <ActionButton
             label={t('settings.removeAds.purchase')}
             isBusy={pendingRequest === 'purchase'}
             isDisabled={isPending}
             onPress={() => sendRequest('purchase')}
+            style={styles.button}
           />
           <ActionButton
             variant="text"
@@ -57,8 +61,9 @@ export default function RemoveAdsScreen({
             isBusy={pendingRequest === 'restore'}
             isDisabled={isPending}
             onPress={() => sendRequest('restore')}
+            style={styles.button}
           />
-        </>
+        </View>
       )}
     </>
   );
@@ -102,4 +107,7 @@ export default function RemoveAdsScreen({
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
+  buttonColumn: { gap: space.x2 },
+  buttonRow: { flexDirection: 'row', gap: space.x2 },
+  button: { flexGrow: 1 },
 });
