@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -26,6 +26,14 @@ export default function FocusPressable({
 }: Props): ReactElement {
   const playHapticTick = useHapticTick();
   const [hasFocusRing, setHasFocusRing] = useState(false);
+
+  // A disabled control loses its focus, not always with a blur event.
+  useEffect(() => {
+    if (pressableProps.disabled) {
+      setHasFocusRing(false);
+    }
+  }, [pressableProps.disabled]);
+
   return (
     <Pressable
       {...pressableProps}

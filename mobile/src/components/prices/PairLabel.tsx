@@ -38,5 +38,5 @@ export default function PairLabel({
 
 const styles = StyleSheet.create({
   label: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: space.x2 },
-  texts: { flexShrink: 1 },
+  texts: { flexShrink: 1, paddingVertical: space.x1 },
 });
