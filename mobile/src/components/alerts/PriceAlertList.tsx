@@ -62,6 +62,8 @@ export default function PriceAlertList(): ReactElement {
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={handleViewableItemsChanged}
       windowSize={7}
+      // Android dismisses the sheet of a section heading once its row is clipped.
+      removeClippedSubviews={false}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.notices}>
