@@ -23,6 +23,12 @@ function listLiveAmounts(config: WidgetConfig, { commands }: DisplayList, phoneT
     .map(({ text }) => Number(text.replaceAll(',', '')));
 }
 
+function hasUnpricedNotice({ commands }: DisplayList) {
+  return commands.some(
+    command => command.type === 'text' && /no price|unpriced/i.test(command.text),
+  );
+}
+
 /** Compares what the home screen draws with the prices that the adapters returned, and when. */
 export class WidgetOracle {
   /** The newest ticker by `<exchange>:<price>`. */
@@ -56,7 +62,7 @@ export class WidgetOracle {
         .filter(time => time > Date.now() && time < endTime);
       for (const time of new Set([...changeTimes, endTime])) {
         listLiveAmounts(config, displayList, time - 1).forEach(amount =>
-          this.checkAmount(config, amount, time - 1),
+          this.checkAmount(config, displayList, amount, time - 1),
         );
       }
     }
@@ -76,9 +82,14 @@ export class WidgetOracle {
     }
   }
 
-  private checkAmount(config: WidgetConfig, amount: number, phoneTime: number) {
+  private checkAmount(
+    config: WidgetConfig,
+    displayList: DisplayList,
+    amount: number,
+    phoneTime: number,
+  ) {
     const tickers = PORTFOLIO_STYLES.includes(config.style)
-      ? this.listHeldPairs().map(pair => this.tickersByPairId.get(getPairId(pair)))
+      ? this.listTotalTickers(displayList)
       : [this.tickersByPrice.get(`${config.exchange}:${amount}`)];
     const ageMs = Math.max(...tickers.map(ticker => this.getAgeMs(ticker, phoneTime)));
     this.report.addCount(`live_amount.${config.style}`);
@@ -117,6 +128,14 @@ export class WidgetOracle {
     return [...this.userData.holdings.values()]
       .flatMap(({ asset }) => (asset.kind === 'market' ? asset.pair : []))
       .filter(pair => this.market.isTrading(pair));
+  }
+
+  /** A total may leave out a pair that has no price yet, provided that the widget says so. */
+  private listTotalTickers(displayList: DisplayList) {
+    const tickers = this.listHeldPairs().map(pair => this.tickersByPairId.get(getPairId(pair)));
+    return hasUnpricedNotice(displayList)
+      ? tickers.filter(ticker => ticker !== undefined)
+      : tickers;
   }
 
   private discardOldTickers() {
