@@ -98,6 +98,17 @@ test('the crosshair follows a drag after a long press', async ({ chart }) => {
     .toBeCloseTo(10, 0);
 });
 
+test('the tooltip leaves its candle visible at 320 dp', async ({ chart, page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await chart.openPair();
+
+  await chart.startLongPress(0.35);
+
+  const { x, width } = await chart.tooltip.boundingBox();
+  expect(x).toBeGreaterThan((await chart.getPoint(0.35)).x);
+  expect(x + width).toBeLessThanOrEqual(320);
+});
+
 test('a tap hides the crosshair', async ({ chart }) => {
   await chart.openPair();
   await chart.startLongPress(0.6);

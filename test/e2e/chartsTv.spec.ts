@@ -93,7 +93,7 @@ test('the keyboard refreshes the candles', async ({ chart, page }) => {
   // Without intervals nothing polls, so only the button can send a request.
   await page.addInitScript('window.setInterval = () => 0');
   await chart.openPair({ tv: '1' });
-  const candleResponse = page.waitForResponse('**/klines?*');
+  const candleResponse = page.waitForResponse('**/klines?*interval=1h*');
 
   await activateControl(page, 'Refresh');
 

@@ -8,6 +8,8 @@ import ThemedText from '../common/ThemedText';
 import { useFormatter } from '../hooks/storeHooks';
 import FigureRow from './FigureRow';
 
+export const TOOLTIP_MIN_WIDTH = 136;
+
 const PRICE_FIELDS = ['open', 'high', 'low', 'close'] as const;
 
 type Props = { candle: Candle; pair: PairRef; timeText: string };
@@ -44,5 +46,10 @@ function CandleTooltip({ candle, pair, timeText }: Props): ReactElement {
 export default memo(CandleTooltip);
 
 const styles = StyleSheet.create({
-  tooltip: { backgroundColor: palette.surfaceRaised, gap: 2, minWidth: 136, padding: space.x2 },
+  tooltip: {
+    backgroundColor: palette.surfaceRaised,
+    gap: 2,
+    minWidth: TOOLTIP_MIN_WIDTH,
+    padding: space.x2,
+  },
 });

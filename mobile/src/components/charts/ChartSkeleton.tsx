@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../platform/ServicesContext';
 import { space } from '../../theme';
 import Skeleton from '../common/Skeleton';
 
@@ -10,8 +11,14 @@ const AXIS_LABEL_COUNT = 5;
 
 export default function ChartSkeleton(): ReactElement {
   const { t } = useTranslation();
+  const { isTv } = useServices().device;
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
+    <View
+      accessible={!isTv}
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={styles.skeleton}
+    >
       {BAR_LEVELS.slice(1).map((level, index) => {
         const previousLevel = BAR_LEVELS[index] ?? level;
         return (

@@ -1,18 +1,19 @@
 import type { Candle, PairRef, Timeframe } from '@goldwick/market-data';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { ChartLayout } from '../../domain/chart/chartLayout';
 import { PRICE_TAG_HEIGHT } from '../../domain/chart/priceLevels';
 import { clampValue, getPositionX, type Viewport } from '../../domain/chart/viewport';
 import { space } from '../../theme';
 import { useFormatter } from '../hooks/storeHooks';
 import AxisTag, { getPriceTagStyle } from './AxisTag';
-import CandleTooltip from './CandleTooltip';
+import CandleTooltip, { TOOLTIP_MIN_WIDTH } from './CandleTooltip';
 import DashedLine from './DashedLine';
 import { formatCandleTime } from './formatCandleTime';
 
 /** Fits "Dec 28, 12:00 PM" in every language. */
 const TIME_TAG_SLOT_WIDTH = 128;
+const TOOLTIP_SLOT_WIDTH = TOOLTIP_MIN_WIDTH + space.x3;
 
 type Props = {
   layout: ChartLayout;
@@ -23,6 +24,25 @@ type Props = {
   position: number;
   price: number;
 };
+
+/** Keeps the tooltip beside the crosshair. A narrow plot puts it over the axis, away from the price tag. */
+function getTooltipAreaStyle(
+  x: number,
+  y: number,
+  { plotWidth, plotHeight }: ChartLayout,
+): ViewStyle {
+  if (x >= Math.max(plotWidth / 2, TOOLTIP_SLOT_WIDTH)) {
+    return { alignItems: 'flex-start' };
+  }
+  const width = Math.max(plotWidth, x + TOOLTIP_SLOT_WIDTH);
+  const isAtBottom = width > plotWidth && y < plotHeight / 2;
+  return {
+    alignItems: 'flex-end',
+    justifyContent: isAtBottom ? 'flex-end' : 'flex-start',
+    minHeight: plotHeight,
+    width,
+  };
+}
 
 export default function CrosshairOverlay({
   layout,
@@ -38,7 +58,6 @@ export default function CrosshairOverlay({
   const x = clampValue(getPositionX(position, viewport, plotWidth), 0, plotWidth);
   const y = clampValue(priceScale.getY(price), 0, plotHeight);
   const timeText = formatCandleTime(candle.openTime, timeframe, formatter);
-  const isInLeftHalf = x < plotWidth / 2;
   return (
     <View style={styles.overlay}>
       <DashedLine orientation="vertical" offset={x} length={plotHeight} color="textPrimary" />
@@ -53,7 +72,7 @@ export default function CrosshairOverlay({
       >
         <AxisTag kind="crosshair" text={timeText} />
       </View>
-      <View style={[styles.tooltipRow, isInLeftHalf && styles.endAligned, { width: plotWidth }]}>
+      <View style={[styles.tooltipArea, getTooltipAreaStyle(x, y, layout)]}>
         <CandleTooltip candle={candle} pair={pair} timeText={timeText} />
       </View>
     </View>
@@ -68,6 +87,5 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: TIME_TAG_SLOT_WIDTH,
   },
-  tooltipRow: { flexDirection: 'row', paddingRight: space.x1, paddingTop: space.x1 },
-  endAligned: { justifyContent: 'flex-end' },
+  tooltipArea: { paddingRight: space.x1, paddingVertical: space.x1 },
 });

@@ -6,6 +6,7 @@ import { getLastPosition } from '../../domain/chart/candleSeries';
 import type { ChartOptions } from '../../domain/chart/chartSettings';
 import { formatPairName } from '../../domain/pairs/formatPairName';
 import { describeExchangeError } from '../../i18n/describeExchangeError';
+import { useServices } from '../../platform/ServicesContext';
 import { space } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import Card from '../common/Card';
@@ -30,12 +31,13 @@ type Props = { pair: PairRef; targetPrice?: number };
 /** A card that loads and draws the last week of `pair`, with `targetPrice` as a line. */
 export default function MiniChart({ pair, targetPrice }: Props): ReactElement {
   const { t } = useTranslation();
+  const { isTv } = useServices().device;
   const { series, errorKind, refreshSeries } = useCandleSeries(pair, TIMEFRAME, MINUTE_MS);
 
   if (series && series.candles.length > 0) {
     const label = t('charts.weekChartLabel', { pair: formatPairName(pair) });
     return (
-      <Card accessible role="img" aria-label={label} style={styles.card}>
+      <Card accessible={!isTv} role="img" aria-label={label} style={styles.card}>
         <StaticChart
           series={series}
           visibleRange={{ endPosition: getLastPosition(series), candleCount: CANDLE_COUNT }}
