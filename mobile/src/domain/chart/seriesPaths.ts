@@ -11,7 +11,7 @@ export type Projection = { getX: (index: number) => number; getY: (value: number
 /** `wicks` is stroked. Both are empty when no candle has that direction. */
 type CandleShapes = { bodies: string; wicks: string };
 
-export type CandlePaths = { rising: CandleShapes; falling: CandleShapes };
+type CandlePaths = { rising: CandleShapes; falling: CandleShapes };
 
 /** Stroke `line` and fill `area`. Both are empty for fewer than two values. */
 export type LinePaths = { line: string; area: string };
