@@ -1,6 +1,6 @@
-const ES_MODULE_PACKAGES = 'd3-[^/]+|internmap|feedsmith|trousse|entities';
+const ES_MODULE_PACKAGES = 'feedsmith|trousse|entities';
 const REACT_NATIVE_PACKAGES =
-  '@react-native[^/]*|react-native[^/]*|@react-navigation|standard-navigation|lucide-react-native|reanimated-color-picker|@reduxjs|react-redux|immer';
+  '@react-native[^/]*|react-native[^/]*|@react-navigation|standard-navigation|lucide-react-native|@reduxjs|react-redux|immer';
 
 /** `*.test.ts` runs in plain Node; `*.test.tsx` renders React Native with the platform set to Android. */
 module.exports = {
