@@ -29,7 +29,7 @@ export default function DisplayListView({
   const groups = groupByGlow(displayList.commands.filter(command => isVisibleAt(command, now)));
   return (
     <View accessible role="img" aria-label={label?.text} style={scaledSize}>
-      <Svg {...scaledSize} viewBox={`0 0 ${width} ${height}`}>
+      <Svg aria-hidden {...scaledSize} viewBox={`0 0 ${width} ${height}`}>
         {groups.map(({ glow, commands }, groupIndex) => (
           <Fragment key={groupIndex}>
             {glow && <GlowLayer glow={glow} commands={commands} size={displayList} scale={scale} />}
