@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, textStyles } from '../../theme';
+import AccessibleView from '../common/AccessibleView';
 import Card from '../common/Card';
 import Skeleton from '../common/Skeleton';
 import ThemedText from '../common/ThemedText';
@@ -41,9 +42,9 @@ export default function ResultCard({
     }
     if (isLoading) {
       return (
-        <View accessible role="progressbar" aria-label={t('common.loading')}>
+        <AccessibleView role="progressbar" aria-label={t('common.loading')}>
           <Skeleton width="60%" height={textStyles.displayLarge.fontSize} />
-        </View>
+        </AccessibleView>
       );
     }
     return (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useServices } from '../../platform/ServicesContext';
 import { space } from '../../theme';
+import AccessibleView from '../common/AccessibleView';
 import Skeleton from '../common/Skeleton';
 
 /** Percentages of the height. Each bar spans from one level to the next, as candle bodies do. */
@@ -11,14 +11,8 @@ const AXIS_LABEL_COUNT = 5;
 
 export default function ChartSkeleton(): ReactElement {
   const { t } = useTranslation();
-  const { isTv } = useServices().device;
   return (
-    <View
-      accessible={!isTv}
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={styles.skeleton}
-    >
+    <AccessibleView role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
       {BAR_LEVELS.slice(1).map((level, index) => {
         const previousLevel = BAR_LEVELS[index] ?? level;
         return (
@@ -33,7 +27,7 @@ export default function ChartSkeleton(): ReactElement {
           <Skeleton key={index} width={44} height={10} />
         ))}
       </View>
-    </View>
+    </AccessibleView>
   );
 }
 

@@ -1,23 +1,21 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useServices } from '../../platform/ServicesContext';
+import { StyleSheet } from 'react-native';
 import { space, type ColorToken } from '../../theme';
+import AccessibleView from '../common/AccessibleView';
 import ThemedText from '../common/ThemedText';
 
 type Props = { label: string; value: string; color?: ColorToken };
 
 export default function FigureRow({ label, value, color }: Props): ReactElement {
-  // The D-pad would stop on an accessible view, which has no focus ring.
-  const { isTv } = useServices().device;
   return (
-    <View accessible={!isTv} style={styles.row}>
+    <AccessibleView style={styles.row}>
       <ThemedText variant="bodySmall" color="textSecondary" style={styles.label}>
         {label}
       </ThemedText>
       <ThemedText variant="bodySmall" weight="medium" color={color}>
         {value}
       </ThemedText>
-    </View>
+    </AccessibleView>
   );
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, space } from '../../theme';
+import AccessibleView from './AccessibleView';
 import RowGroup from './RowGroup';
 import Skeleton from './Skeleton';
 
@@ -11,7 +12,7 @@ type Props = { rowCount: number };
 export default function SkeletonRows({ rowCount }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')}>
+    <AccessibleView role="progressbar" aria-label={t('common.loading')}>
       <RowGroup>
         {Array.from({ length: rowCount }, (_item, index) => (
           <View key={index} style={styles.row}>
@@ -24,7 +25,7 @@ export default function SkeletonRows({ rowCount }: Props): ReactElement {
           </View>
         ))}
       </RowGroup>
-    </View>
+    </AccessibleView>
   );
 }
 

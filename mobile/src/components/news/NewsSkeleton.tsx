@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space, textStyles } from '../../theme';
+import AccessibleView from '../common/AccessibleView';
 import Card from '../common/Card';
 import RowGroup from '../common/RowGroup';
 import Skeleton from '../common/Skeleton';
@@ -24,8 +25,7 @@ export default function NewsSkeleton(): ReactElement {
   const { t } = useTranslation();
   const hasTwoColumns = useHasTwoColumns();
   return (
-    <View
-      accessible
+    <AccessibleView
       role="progressbar"
       aria-label={t('common.loading')}
       style={[styles.container, hasTwoColumns && styles.columns]}
@@ -48,7 +48,7 @@ export default function NewsSkeleton(): ReactElement {
           ))}
         </RowGroup>
       </View>
-    </View>
+    </AccessibleView>
   );
 }
 

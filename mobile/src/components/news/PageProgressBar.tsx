@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../../theme';
+import AccessibleView from '../common/AccessibleView';
 
 /** Shows that loading has started before the first progress event. */
 const MIN_VISIBLE_PERCENT = 8;
@@ -16,8 +17,7 @@ export default function PageProgressBar({ progress }: Props): ReactElement {
   const { t } = useTranslation();
   const percent = Math.round(progress * 100);
   return (
-    <View
-      accessible
+    <AccessibleView
       role="progressbar"
       aria-label={t('news.article.loading')}
       aria-valuemin={0}
@@ -26,7 +26,7 @@ export default function PageProgressBar({ progress }: Props): ReactElement {
       style={styles.track}
     >
       <View style={[styles.fill, { width: `${Math.max(MIN_VISIBLE_PERCENT, percent)}%` }]} />
-    </View>
+    </AccessibleView>
   );
 }
 

@@ -6,6 +6,7 @@ import { buildAllocation } from '../../domain/portfolio/allocation';
 import type { PortfolioValuation } from '../../domain/portfolio/valuePortfolio';
 import { radii, space } from '../../theme';
 import { allocationColors } from '../../theme/allocationColors';
+import AccessibleView from '../common/AccessibleView';
 import Card from '../common/Card';
 import ThemedText from '../common/ThemedText';
 import { useLocalization } from '../hooks/storeHooks';
@@ -27,13 +28,13 @@ export default function AllocationCard({ valuation }: Props): ReactElement | nul
   );
   return (
     <Card style={styles.card}>
-      <View accessible role="img" aria-label={t('portfolio.allocation')}>
+      <AccessibleView role="img" aria-label={t('portfolio.allocation')}>
         <Svg width={2 * RADIUS} height={2 * RADIUS}>
           {slices.map(({ color }, index) => (
             <Path key={color} d={paths[index]} fill={color} />
           ))}
         </Svg>
-      </View>
+      </AccessibleView>
       <View style={styles.legend}>
         {slices.map(({ coin, fraction, color }) => (
           <View key={color} accessible style={styles.entry}>

@@ -7,6 +7,7 @@ import { BASE_CURRENCIES } from '../../domain/baseCurrency';
 import type { PortfolioValuation } from '../../domain/portfolio/valuePortfolio';
 import { updateSettings } from '../../store/core/settingsSlice';
 import { sizes, space, textStyles } from '../../theme';
+import AccessibleView from '../common/AccessibleView';
 import Card from '../common/Card';
 import FocusPressable from '../common/FocusPressable';
 import Skeleton from '../common/Skeleton';
@@ -59,7 +60,7 @@ export default function BalanceCard({ valuation, isLoading }: Props): ReactEleme
       )}
       <View style={styles.figures}>
         {change24h && (
-          <View accessible style={styles.figure}>
+          <AccessibleView style={styles.figure}>
             <ThemedText
               variant="labelMedium"
               color={isStale ? 'textSecondary' : getColor(change24h)}
@@ -71,10 +72,10 @@ export default function BalanceCard({ valuation, isLoading }: Props): ReactEleme
             <ThemedText variant="bodySmall" color="textSecondary">
               {t('portfolio.change24h')}
             </ThemedText>
-          </View>
+          </AccessibleView>
         )}
         {totalPnl && (
-          <View accessible style={styles.figure}>
+          <AccessibleView style={styles.figure}>
             <ThemedText variant="bodySmall" color="textSecondary">
               {isPrivacyModeOn ? t('portfolio.pnl') : pnlLabel}
             </ThemedText>
@@ -85,7 +86,7 @@ export default function BalanceCard({ valuation, isLoading }: Props): ReactEleme
             >
               {formatChange(totalPnl)}
             </ThemedText>
-          </View>
+          </AccessibleView>
         )}
       </View>
       <HistoryPanel currency={currency} />

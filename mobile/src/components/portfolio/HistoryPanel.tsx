@@ -9,6 +9,7 @@ import {
   type HistoryRange,
 } from '../../domain/portfolio/history';
 import { palette, space } from '../../theme';
+import AccessibleView from '../common/AccessibleView';
 import ThemedIcon from '../common/ThemedIcon';
 import ThemedText from '../common/ThemedText';
 import UnderlineTabs from '../common/UnderlineTabs';
@@ -38,14 +39,14 @@ function CrosshairReadout({ point }: { point: HistoryPoint }): ReactElement {
   const { formatValue } = useAmountFormatter();
   const date = formatter.formatFullDate(point.time);
   return (
-    <View accessible aria-live="polite" style={styles.readout}>
+    <AccessibleView aria-live="polite" style={styles.readout}>
       <ThemedText variant="labelMedium" weight="bold" align="right">
         {formatValue(point.amount)}
       </ThemedText>
       <ThemedText variant="bodySmall" color="textSecondary" align="right">
         {point.isPartial ? t('portfolio.history.partialDay', { date }) : date}
       </ThemedText>
-    </View>
+    </AccessibleView>
   );
 }
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { updateBackgroundRuns } from '../../store/background/backgroundRunsSlice';
 import { selectHasHealthProblem } from '../../store/background/healthChecks';
 import { applyOpacity, palette, radii, space, TINT_OPACITY } from '../../theme';
+import AccessibleView from '../common/AccessibleView';
 import ActionButton from '../common/ActionButton';
 import Card from '../common/Card';
 import ThemedIcon from '../common/ThemedIcon';
@@ -61,7 +62,7 @@ export default function HealthSummaryCard(): ReactElement {
           </ThemedText>
         </View>
       </View>
-      <View accessible style={[styles.row, styles.lastCheck]}>
+      <AccessibleView style={[styles.row, styles.lastCheck]}>
         <ThemedText color="textSecondary" style={styles.texts}>
           {t('refresh.health.lastCheck')}
         </ThemedText>
@@ -70,7 +71,7 @@ export default function HealthSummaryCard(): ReactElement {
             ? t('refresh.health.noCheck')
             : formatter.formatTimestamp(lastCheckAt, now)}
         </ThemedText>
-      </View>
+      </AccessibleView>
       {status.kind === 'missed' && (
         <ActionButton
           variant="neutral"

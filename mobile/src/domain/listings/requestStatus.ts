@@ -11,7 +11,7 @@ export const requestStatusSchema = z.object({
   /** The number of consecutive failures. */
   failureCount: z.number(),
 });
-export type RequestStatus = z.infer<typeof requestStatusSchema>;
+type RequestStatus = z.infer<typeof requestStatusSchema>;
 
 export const INITIAL_REQUEST_STATUS: RequestStatus = {
   attemptedAt: null,

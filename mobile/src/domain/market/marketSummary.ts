@@ -4,7 +4,6 @@ import { z } from 'zod';
 const RANKED_PAIR_COUNT = 20;
 
 export const RANKING_NAMES = ['topVolume', 'gainers', 'losers'] as const;
-export type RankingName = (typeof RANKING_NAMES)[number];
 
 export const marketSummarySchema = z.object({
   totalQuoteVolume: z.number(),
