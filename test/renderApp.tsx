@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import MainRoot from '../mobile/src/app/MainRoot';
 import RootProviders from '../mobile/src/app/RootProviders';
 import type { TestApp } from './TestApp';
@@ -6,6 +6,12 @@ import type { TestApp } from './TestApp';
 /** Runs due timers and promises inside `act`. Requires `jest.useFakeTimers()`. */
 export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Presses a control and runs the work that it starts. */
+export async function pressControl(name: string | RegExp, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
 }
 
 async function renderResumed(app: TestApp, element) {

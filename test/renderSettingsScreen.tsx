@@ -1,4 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import BackgroundHealth from '../mobile/src/screens/refresh/BackgroundHealthScreen';
 import RefreshSettings from '../mobile/src/screens/refresh/RefreshSettingsScreen';
 import About from '../mobile/src/screens/settings/AboutScreen';
@@ -7,7 +6,6 @@ import Licenses from '../mobile/src/screens/settings/LicensesScreen';
 import More from '../mobile/src/screens/settings/MoreScreen';
 import RemoveAds from '../mobile/src/screens/settings/RemoveAdsScreen';
 import Backup from '../mobile/src/screens/backup/BackupScreen';
-import { advanceTime } from './renderApp';
 import { renderStackScreen } from './renderStackScreen';
 import type { TestApp } from './TestApp';
 
@@ -21,12 +19,6 @@ const SETTINGS_SCREENS = {
   RemoveAds,
   Backup,
 };
-
-/** Presses a control and runs the work that it starts. */
-export async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
 
 /** Renders `routeName` without the other tabs, which would dominate a test's duration. */
 export function renderSettingsScreen(app: TestApp, routeName: string) {

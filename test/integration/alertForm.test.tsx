@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { replaceWatchlist } from '../../mobile/src/store/core/watchlistSlice';
-import { openAlertsTab, pressControl } from '../alertsDriver';
+import { openAlertsTab } from '../alertsDriver';
 import { buildPriceAlert } from '../fixtures/alerts';
 import { buildPairRef } from '../fixtures/pairs';
-import { advanceTime } from '../renderApp';
+import { advanceTime, pressControl } from '../renderApp';
 import { startTestApp } from '../TestApp';
 
 jest.useFakeTimers();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { openAlertsTab, pressControl } from '../alertsDriver';
+import { openAlertsTab } from '../alertsDriver';
 import { buildPriceAlert, buildTriggeredAlert } from '../fixtures/alerts';
-import { advanceTime } from '../renderApp';
+import { advanceTime, pressControl } from '../renderApp';
 import { startTestApp } from '../TestApp';
 
 jest.useFakeTimers();

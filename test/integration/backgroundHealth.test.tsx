@@ -1,8 +1,8 @@
 import { HOUR_MS, SECOND_MS } from '@goldwick/market-data';
 import { act, screen } from '@testing-library/react-native';
 import { addActiveAlert, OVERNIGHT_QUIET_HOURS, resumeApp, startAppAt } from '../backgroundTestApp';
-import { pressControl, renderSettingsScreen } from '../renderSettingsScreen';
-import { advanceTime, renderApp } from '../renderApp';
+import { renderSettingsScreen } from '../renderSettingsScreen';
+import { advanceTime, pressControl, renderApp } from '../renderApp';
 
 jest.useFakeTimers();
 
@@ -19,13 +19,13 @@ async function renderHealthScreen(app) {
 
 async function renderAlertsTab(app) {
   await renderApp(app);
-  await pressControl('tab', 'Alerts');
+  await pressControl('Alerts', 'tab');
 }
 
 test('the status row on Alerts shows the last check and opens the screen', async () => {
   await renderAlertsTab(await startAlertApp({ refreshMode: 'aggressive' }));
 
-  await pressControl('button', 'Checked at 14:32 · every 30 seconds');
+  await pressControl('Checked at 14:32 · every 30 seconds');
 
   expect(screen.getByText('Checks are running')).toBeOnTheScreen();
 });
@@ -42,10 +42,10 @@ test('missed checks are explained until the user dismisses them', async () => {
   const app = await startAlertApp();
   jest.advanceTimersByTime(3 * HOUR_MS);
   await renderAlertsTab(app);
-  await pressControl('button', 'Some checks were missed');
+  await pressControl('Some checks were missed');
   expect(screen.getByText(/No check ran between 14:32 and 17:32/)).toBeOnTheScreen();
 
-  await pressControl('button', 'Dismiss');
+  await pressControl('Dismiss');
 
   expect(screen.getByText('Checks are running')).toBeOnTheScreen();
 });
@@ -61,7 +61,7 @@ test.each([
   Object.assign(app.device.backgroundRestrictions.status, status);
   await renderHealthScreen(app);
 
-  await pressControl('button', `Open settings: ${name}`);
+  await pressControl(`Open settings: ${name}`);
 
   expect(app.device.backgroundRestrictions.openedPages).toEqual([expectedPage]);
 });
@@ -74,7 +74,7 @@ test.each([
   Object.assign(app.device.notifier, notifierState);
   await renderHealthScreen(app);
 
-  await pressControl('button', 'Open settings: Notifications');
+  await pressControl('Open settings: Notifications');
 
   expect(app.device.notifier.openedSettings).toEqual([expectedPage]);
 });
@@ -119,7 +119,7 @@ test('"Check now" clears a failure that has ended', async () => {
   await renderHealthScreen(app);
   app.markets.binance.error = null;
 
-  await pressControl('button', 'Check now');
+  await pressControl('Check now');
 
   expect(screen.getByText('Last responded at 14:32')).toBeOnTheScreen();
 });
@@ -128,7 +128,7 @@ test('opens the vendor guide in the browser', async () => {
   const app = await startAlertApp();
   await renderHealthScreen(app);
 
-  await pressControl('button', 'Tips for your device');
+  await pressControl('Tips for your device');
 
   expect(app.device.links.externalUrls).toEqual(['https://dontkillmyapp.com/']);
 });
@@ -138,7 +138,7 @@ test('reports a device without a browser', async () => {
   jest.spyOn(app.device.links, 'openExternalUrl').mockRejectedValue(new Error('No activity'));
   await renderHealthScreen(app);
 
-  await pressControl('button', 'Tips for your device');
+  await pressControl('Tips for your device');
 
   expect(screen.getByText('This device can’t open that page.')).toBeOnTheScreen();
 });
@@ -147,9 +147,9 @@ test('each test alert is a new notification with sound and vibration', async () 
   const app = await startAlertApp();
   await renderHealthScreen(app);
 
-  await pressControl('button', 'Send test alert');
+  await pressControl('Send test alert');
   await advanceTime(SECOND_MS);
-  await pressControl('button', 'Send test alert');
+  await pressControl('Send test alert');
 
   expect(app.device.notifier.history.map(({ channel }) => channel)).toEqual([
     'alertBoth',
@@ -162,7 +162,7 @@ test('a test alert reports that notifications are off', async () => {
   app.device.notifier.permission = 'denied';
   await renderHealthScreen(app);
 
-  await pressControl('button', 'Send test alert');
+  await pressControl('Send test alert');
 
   expect(screen.getByText('Notifications are off, so Goldwick can’t alert you.')).toBeOnTheScreen();
 });

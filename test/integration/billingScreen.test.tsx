@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { FakeBilling } from '../FakeBilling';
-import { pressControl, renderSettingsScreen } from '../renderSettingsScreen';
+import { renderSettingsScreen } from '../renderSettingsScreen';
 import { startTestApp } from '../TestApp';
+import { pressControl } from '../renderApp';
 
 jest.useFakeTimers();
 
@@ -19,27 +20,27 @@ test.each([
 ])('explains the store response %s', async (storeResponse, expectedText) => {
   await renderRemoveAds(storeResponse);
 
-  await pressControl('button', 'Continue to purchase');
+  await pressControl('Continue to purchase');
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('a retry completes the purchase once the store is reachable', async () => {
   const billing = await renderRemoveAds('unreachable');
-  await pressControl('button', 'Continue to purchase');
+  await pressControl('Continue to purchase');
   billing.storeResponse = 'purchased';
 
-  await pressControl('button', 'Try again');
+  await pressControl('Try again');
 
   expect(screen.getByRole('heading', { name: 'You’re ad-free' })).toBeOnTheScreen();
 });
 
 test('retrying a restore does not start a purchase', async () => {
   const billing = await renderRemoveAds('unreachable');
-  await pressControl('button', 'Restore purchase');
+  await pressControl('Restore purchase');
   billing.storeResponse = 'purchased';
 
-  await pressControl('button', 'Try again');
+  await pressControl('Try again');
 
   expect(screen.getByText(/Nothing to restore/)).toBeOnTheScreen();
 });
@@ -48,7 +49,7 @@ test('disables the purchase button while the store responds', async () => {
   const billing = await renderRemoveAds();
   jest.spyOn(billing, 'purchase').mockReturnValue(new Promise(() => {}));
 
-  await pressControl('button', 'Continue to purchase');
+  await pressControl('Continue to purchase');
 
   expect(screen.getByRole('button', { name: 'Continue to purchase' })).toBeDisabled();
 });
@@ -58,7 +59,7 @@ test('the More tab restores a purchase', async () => {
   await renderSettingsScreen(await startTestApp({ billing }), 'More');
   billing.isProductOwned = true;
 
-  await pressControl('button', 'Restore purchase');
+  await pressControl('Restore purchase');
 
   expect(screen.getByRole('button', { name: 'You’re ad-free' })).toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { addWatchlistPair } from '../../mobile/src/store/core/watchlistSlice';
 import { buildPairRef } from '../fixtures/pairs';
-import { pressControl, renderSettingsScreen } from '../renderSettingsScreen';
+import { renderSettingsScreen } from '../renderSettingsScreen';
 import { startTestApp } from '../TestApp';
+import { pressControl } from '../renderApp';
 
 jest.useFakeTimers();
 
@@ -25,7 +26,7 @@ test('previews the live price of the first watchlist pair', async () => {
 test('switches on at once when the permission is granted', async () => {
   const app = await renderBubbleSettings('granted');
 
-  await pressControl('switch', TOGGLE_NAME);
+  await pressControl(TOGGLE_NAME, 'switch');
 
   expect(app.device.scheduler.schedule.bubbleEnabled).toBe(true);
 });
@@ -33,8 +34,8 @@ test('switches on at once when the permission is granted', async () => {
 test('switches on after the user grants the permission', async () => {
   const app = await renderBubbleSettings('notRequested');
 
-  await pressControl('switch', TOGGLE_NAME);
-  await pressControl('button', 'Open settings');
+  await pressControl(TOGGLE_NAME, 'switch');
+  await pressControl('Open settings');
 
   expect(app.device.scheduler.schedule.bubbleEnabled).toBe(true);
 });
@@ -42,8 +43,8 @@ test('switches on after the user grants the permission', async () => {
 test('cancelling the explanation reverts the toggle without opening system settings', async () => {
   const app = await renderBubbleSettings('notRequested');
 
-  await pressControl('switch', TOGGLE_NAME);
-  await pressControl('button', 'Cancel');
+  await pressControl(TOGGLE_NAME, 'switch');
+  await pressControl('Cancel');
 
   expect(screen.getByRole('switch', { name: TOGGLE_NAME })).not.toBeChecked();
   expect(app.device.overlay.permission).toBe('notRequested');
@@ -52,8 +53,8 @@ test('cancelling the explanation reverts the toggle without opening system setti
 test('a denial reverts the toggle with an explanation', async () => {
   await renderBubbleSettings('denied');
 
-  await pressControl('switch', TOGGLE_NAME);
-  await pressControl('button', 'Open settings');
+  await pressControl(TOGGLE_NAME, 'switch');
+  await pressControl('Open settings');
 
   expect(screen.getByRole('switch', { name: TOGGLE_NAME })).not.toBeChecked();
   expect(screen.getByText(/The bubble stays off because/)).toBeOnTheScreen();
@@ -63,8 +64,8 @@ test('a device without the permission page counts as a denial', async () => {
   const app = await renderBubbleSettings('notRequested');
   jest.spyOn(app.device.overlay, 'requestPermission').mockRejectedValue(new Error('No activity'));
 
-  await pressControl('switch', TOGGLE_NAME);
-  await pressControl('button', 'Open settings');
+  await pressControl(TOGGLE_NAME, 'switch');
+  await pressControl('Open settings');
 
   expect(screen.getByText(/The bubble stays off because/)).toBeOnTheScreen();
 });
@@ -85,8 +86,8 @@ test('explains a permission that was revoked while the app was closed', async ()
 test('with an empty watchlist, switching on asks for a pair', async () => {
   const app = await renderBubbleSettings('granted', []);
 
-  await pressControl('switch', TOGGLE_NAME);
-  await pressControl('button', 'SOL/USDT');
+  await pressControl(TOGGLE_NAME, 'switch');
+  await pressControl('SOL/USDT');
 
   expect(app.state.settings).toMatchObject({ bubbleEnabled: true, bubblePair: { base: 'SOL' } });
 });
@@ -94,8 +95,8 @@ test('with an empty watchlist, switching on asks for a pair', async () => {
 test('changing the pair leaves the bubble off', async () => {
   const app = await renderBubbleSettings('granted');
 
-  await pressControl('button', 'BTC/USDT');
-  await pressControl('button', 'ETH/USDT');
+  await pressControl('BTC/USDT');
+  await pressControl('ETH/USDT');
 
   expect(app.state.settings).toMatchObject({ bubbleEnabled: false, bubblePair: { base: 'ETH' } });
 });

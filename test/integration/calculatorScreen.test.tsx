@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import CalculatorScreen from '../../mobile/src/screens/calculator/CalculatorScreen';
 import { setAssetSelection } from '../../mobile/src/store/calculator/calculatorSlice';
-import { advanceTime } from '../renderApp';
+import { advanceTime, pressControl } from '../renderApp';
 import { renderStackScreen } from '../renderStackScreen';
 import { startTestApp } from '../TestApp';
 
@@ -23,11 +23,6 @@ function serveFxRates(rates) {
 function renderCalculator(fromAsset = 'ETH', toAsset = 'EUR') {
   app.store.dispatch(setAssetSelection({ from: { asset: fromAsset }, to: { asset: toAsset } }));
   return renderStackScreen(app, { Calculator: CalculatorScreen }, 'Calculator');
-}
-
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
 }
 
 function typeAmount(text) {

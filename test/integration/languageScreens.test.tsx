@@ -2,16 +2,16 @@ import { screen } from '@testing-library/react-native';
 import { upsertAlert } from '../../mobile/src/store/alerts/alertsSlice';
 import { startAppAt } from '../backgroundTestApp';
 import { buildTriggeredAlert } from '../fixtures/alerts';
-import { renderApp } from '../renderApp';
-import { pressControl, renderSettingsScreen } from '../renderSettingsScreen';
+import { pressControl, renderApp } from '../renderApp';
+import { renderSettingsScreen } from '../renderSettingsScreen';
 
 jest.useFakeTimers();
 
 const START_TIME = '2027-01-20T12:00';
 
 async function selectGerman() {
-  await pressControl('button', 'Language');
-  await pressControl('radio', 'Deutsch');
+  await pressControl('Language');
+  await pressControl('Deutsch', 'radio');
 }
 
 test('a screen follows the device language by default', async () => {
@@ -36,11 +36,11 @@ test('selecting a language reformats the numbers and dates of a mounted tab', as
   const app = await startAppAt(START_TIME);
   await app.saveChange(upsertAlert(buildTriggeredAlert({}, Date.parse('2027-01-08T14:32'))));
   await renderApp(app);
-  await pressControl('tab', 'Alerts');
-  await pressControl('tab', 'More');
+  await pressControl('Alerts', 'tab');
+  await pressControl('More', 'tab');
 
   await selectGerman();
-  await pressControl('tab', 'Alarme');
+  await pressControl('Alarme', 'tab');
 
   expect(screen.getByText('70.050,00 erreicht (8. Jan., 14:32)')).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@goldwick/market-data';
 import { act, screen } from '@testing-library/react-native';
-import { openAlertsTab, pressControl } from '../alertsDriver';
+import { openAlertsTab } from '../alertsDriver';
 import { ListingScenario } from '../ListingScenario';
-import { advanceTime, renderApp } from '../renderApp';
+import { advanceTime, pressControl, renderApp } from '../renderApp';
 
 jest.useFakeTimers();
 

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { replaceWatchlist } from '../../mobile/src/store/core/watchlistSlice';
 import { buildPairRef } from '../fixtures/pairs';
-import { advanceTime, renderApp } from '../renderApp';
+import { advanceTime, pressControl, renderApp } from '../renderApp';
 import { startTestApp } from '../TestApp';
 
 jest.useFakeTimers();
@@ -13,11 +13,6 @@ beforeEach(async () => {
   app = await startTestApp();
   await app.saveChange(replaceWatchlist([buildPairRef(), buildPairRef({ base: 'ETH' })]));
 });
-
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
 
 function getWatchlistCoins() {
   return app.state.watchlist.map(pair => pair.base);

@@ -6,7 +6,7 @@ import ArticleScreen from '../../mobile/src/screens/news/ArticleScreen';
 import NewsScreen from '../../mobile/src/screens/news/NewsScreen';
 import { selectLocalization } from '../../mobile/src/store/core/selectors';
 import { buildNewsFeed } from '../fixtures/news';
-import { advanceTime } from '../renderApp';
+import { advanceTime, pressControl } from '../renderApp';
 import { renderStackScreen } from '../renderStackScreen';
 import { startTestApp } from '../TestApp';
 
@@ -38,11 +38,6 @@ function renderNews(feed?) {
     app.backendClient.fetchNews.mockResolvedValueOnce(feed);
   }
   return renderStackScreen(app, newsScreens, 'News');
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 async function pullToRefresh() {
@@ -85,7 +80,7 @@ describe('the feed', () => {
     await renderNews();
     app.backendClient.fetchNews.mockResolvedValueOnce(buildNewsFeed());
 
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByText('en story 1')).toBeOnTheScreen();
   });
@@ -128,7 +123,7 @@ describe('a thumbnail that failed', () => {
 describe('an article', () => {
   beforeEach(async () => {
     await renderNews(buildNewsFeed());
-    await pressButton(/en story 1/);
+    await pressControl(/en story 1/);
   });
 
   test('shows its loading progress', () => {
@@ -144,7 +139,7 @@ describe('an article', () => {
   });
 
   test.each([
-    ['the back arrow', () => pressButton('Back')],
+    ['the back arrow', () => pressControl('Back')],
     ['Android back', () => act(async () => app.device.backButton.pressBack())],
   ])('steps through page history first on %s', async (_title, pressBack) => {
     fireEvent(getWebView(), 'navigate', LINKED_PAGE);
@@ -156,13 +151,13 @@ describe('an article', () => {
   });
 
   test('closes on back without page history', async () => {
-    await pressButton('Back');
+    await pressControl('Back');
 
     expect(screen.queryByLabelText('Web view')).toBeNull();
   });
 
   test('is shared with its title', async () => {
-    await pressButton('Share');
+    await pressControl('Share');
 
     expect(shareLink).toHaveBeenCalledWith('https://news.example/1', 'en story 1');
   });
@@ -170,7 +165,7 @@ describe('an article', () => {
   test('reports a failed share', async () => {
     shareLink.mockRejectedValue(new Error('Simulated share failure'));
 
-    await pressButton('Share');
+    await pressControl('Share');
 
     expect(screen.getByText('Couldn’t share this article')).toBeOnTheScreen();
   });
@@ -178,7 +173,7 @@ describe('an article', () => {
   test('opens the current page externally', async () => {
     fireEvent(getWebView(), 'navigate', LINKED_PAGE);
 
-    await pressButton('Open in browser');
+    await pressControl('Open in browser');
 
     expect(app.device.links.externalUrls).toEqual(['https://other.example/page']);
   });
@@ -190,7 +185,7 @@ describe('an article', () => {
     fireEvent(getWebView(), 'navigate', LINKED_PAGE);
     fireEvent(getWebView(), 'error');
 
-    await pressButton(buttonName);
+    await pressControl(buttonName);
 
     expect(getWebView()).toHaveProp('url', expectedUrl);
   });

@@ -5,8 +5,7 @@ import CheckFrequencyCard from '../../mobile/src/components/refresh/CheckFrequen
 import BubblePreview from '../../mobile/src/components/settings/BubblePreview';
 import { OVERNIGHT_QUIET_HOURS, resumeApp, startAppAt } from '../backgroundTestApp';
 import { buildPairRef } from '../fixtures/pairs';
-import { pressControl } from '../renderSettingsScreen';
-import { advanceTime, renderWithProviders } from '../renderApp';
+import { advanceTime, pressControl, renderWithProviders } from '../renderApp';
 
 jest.useFakeTimers();
 
@@ -34,7 +33,7 @@ test('an old price is reported as paused, not stale', async () => {
 
 test('"Show live prices" resumes polling', async () => {
   const app = await renderLivePriceInQuietHours();
-  await pressControl('button', 'Show live prices');
+  await pressControl('Show live prices');
   app.markets.binance.fetchTickers.mockClear();
 
   await advanceTime(15 * SECOND_MS);
@@ -44,7 +43,7 @@ test('"Show live prices" resumes polling', async () => {
 
 test('"Show live prices" ends when the app is closed', async () => {
   const app = await renderLivePriceInQuietHours();
-  await pressControl('button', 'Show live prices');
+  await pressControl('Show live prices');
 
   await act(() => resumeApp(app));
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { dependencies, version } from '../../mobile/package.json';
 import { libraries } from '../../mobile/src/config/generated/licenses.json';
-import { pressControl, renderSettingsScreen } from '../renderSettingsScreen';
-import { renderApp } from '../renderApp';
+import { renderSettingsScreen } from '../renderSettingsScreen';
+import { pressControl, renderApp } from '../renderApp';
 import { startTestApp } from '../TestApp';
 
 jest.useFakeTimers();
@@ -17,15 +17,15 @@ async function renderSettings(settings = {}) {
 async function renderMoreTab() {
   const app = await startTestApp();
   await renderApp(app);
-  await pressControl('tab', 'More');
+  await pressControl('More', 'tab');
   return app;
 }
 
 test('saves the base currency', async () => {
   const app = await renderSettings();
 
-  await pressControl('button', 'Base currency');
-  await pressControl('radio', 'EUR');
+  await pressControl('Base currency');
+  await pressControl('EUR', 'radio');
 
   expect(app.state.settings.baseCurrency).toBe('EUR');
 });
@@ -36,8 +36,8 @@ test.each([
 ])('choosing "%s" saves language %s', async (label, expected) => {
   const app = await renderSettings({ language: 'en' });
 
-  await pressControl('button', 'Language');
-  await pressControl('radio', label);
+  await pressControl('Language');
+  await pressControl(label, 'radio');
 
   expect(app.state.settings.language).toBe(expected);
 });
@@ -45,7 +45,7 @@ test.each([
 test('saves privacy mode', async () => {
   const app = await renderSettings();
 
-  await pressControl('switch', 'Privacy mode');
+  await pressControl('Privacy mode', 'switch');
 
   expect(app.state.settings.privacyMode).toBe(true);
 });
@@ -57,18 +57,18 @@ test.each([
   const app = await renderMoreTab();
   app.device.hapticTickCount = 0;
 
-  await pressControl(role, name);
+  await pressControl(name, role);
 
   expect(app.device.hapticTickCount).toBe(1);
 });
 
 test('plays no tick after haptics are switched off', async () => {
   const app = await renderMoreTab();
-  await pressControl('switch', 'Haptic feedback');
+  await pressControl('Haptic feedback', 'switch');
   app.device.hapticTickCount = 0;
 
-  await pressControl('switch', 'Privacy mode');
-  await pressControl('tab', 'Alerts');
+  await pressControl('Privacy mode', 'switch');
+  await pressControl('Alerts', 'tab');
 
   expect(app.device.hapticTickCount).toBe(0);
 });
@@ -96,8 +96,8 @@ test('About shows the version of the mobile package', async () => {
 test('a library opens its license text', async () => {
   await renderSettingsScreen(await startTestApp(), 'About');
 
-  await pressControl('button', 'Open-source licenses');
-  await pressControl('button', '@babel/runtime');
+  await pressControl('Open-source licenses');
+  await pressControl('@babel/runtime');
 
   expect(screen.getByText(/Permission is hereby granted/)).toBeOnTheScreen();
 });

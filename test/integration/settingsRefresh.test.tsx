@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { OVERNIGHT_QUIET_HOURS, startAppAt } from '../backgroundTestApp';
-import { pressControl, renderSettingsScreen } from '../renderSettingsScreen';
+import { renderSettingsScreen } from '../renderSettingsScreen';
+import { pressControl } from '../renderApp';
 
 jest.useFakeTimers();
 
@@ -17,7 +18,7 @@ async function renderRefreshSettings(settings = {}, configureDevice = _device =>
 test('choosing an interval reschedules periodic work', async () => {
   const app = await renderRefreshSettings();
 
-  await pressControl('radio', '5 h');
+  await pressControl('5 h', 'radio');
 
   expect(app.device.scheduler.schedule.intervalMinutes).toBe(300);
 });
@@ -34,7 +35,7 @@ test('choosing aggressive mode asks for the notification permission', async () =
     device => (device.notifier.permission = 'notRequested'),
   );
 
-  await pressControl('radio', 'Aggressive');
+  await pressControl('Aggressive', 'radio');
 
   expect(app.device.notifier.permission).toBe('granted');
 });
@@ -42,7 +43,7 @@ test('choosing aggressive mode asks for the notification permission', async () =
 test('aggressive mode runs even when notifications are denied', async () => {
   const app = await renderRefreshSettings({}, device => (device.notifier.permission = 'denied'));
 
-  await pressControl('radio', 'Aggressive');
+  await pressControl('Aggressive', 'radio');
 
   expect(app.device.scheduler.isServiceRunning()).toBe(true);
 });
@@ -53,8 +54,8 @@ test.each([
 ])('with %j, the %s "%s" asks for exact alarms', async (settings, role, name) => {
   const app = await renderRefreshSettings(settings);
 
-  await pressControl(role, name);
-  await pressControl('button', 'Open settings');
+  await pressControl(name, role);
+  await pressControl('Open settings');
 
   expect(app.device.backgroundRestrictions.openedPages).toEqual(['exactAlarms']);
 });
@@ -64,7 +65,7 @@ test('does not ask for exact alarms that are already allowed', async () => {
     device.backgroundRestrictions.status.canScheduleExactAlarms = true;
   });
 
-  await pressControl('switch', 'Pause updates every day');
+  await pressControl('Pause updates every day', 'switch');
 
   expect(screen.queryByText(EXACT_ALARM_TITLE)).toBeNull();
 });
@@ -72,9 +73,9 @@ test('does not ask for exact alarms that are already allowed', async () => {
 test('does not ask for exact alarms again when a time changes', async () => {
   await renderRefreshSettings({ refreshMode: 'aggressive', quietHours: OVERNIGHT_QUIET_HOURS });
 
-  await pressControl('button', 'From');
-  await pressControl('button', 'One hour earlier');
-  await pressControl('button', 'Save');
+  await pressControl('From');
+  await pressControl('One hour earlier');
+  await pressControl('Save');
 
   expect(screen.queryByText(EXACT_ALARM_TITLE)).toBeNull();
 });
@@ -82,10 +83,10 @@ test('does not ask for exact alarms again when a time changes', async () => {
 test('the steppers move the start across midnight', async () => {
   const app = await renderRefreshSettings({ quietHours: OVERNIGHT_QUIET_HOURS });
 
-  await pressControl('button', 'From');
-  await pressControl('button', 'One hour later');
-  await pressControl('button', 'Five minutes later');
-  await pressControl('button', 'Save');
+  await pressControl('From');
+  await pressControl('One hour later');
+  await pressControl('Five minutes later');
+  await pressControl('Save');
 
   expect(app.state.settings.quietHours).toEqual({ startMinute: 5, endMinute: 420 });
 });
@@ -95,9 +96,9 @@ test('a 12-hour device edits and shows times with AM and PM', async () => {
     device.locale.uses24HourClock = false;
   });
 
-  await pressControl('button', '7:00 AM');
-  await pressControl('radio', 'PM');
-  await pressControl('button', 'Save');
+  await pressControl('7:00 AM');
+  await pressControl('PM', 'radio');
+  await pressControl('Save');
 
   expect(screen.getByRole('button', { name: 'Until' })).toHaveTextContent(/7:00 PM/);
 });
@@ -105,9 +106,9 @@ test('a 12-hour device edits and shows times with AM and PM', async () => {
 test('refuses equal times with a message', async () => {
   const app = await renderRefreshSettings({ quietHours: { startMinute: 360, endMinute: 420 } });
 
-  await pressControl('button', 'From');
-  await pressControl('button', 'One hour later');
-  await pressControl('button', 'Save');
+  await pressControl('From');
+  await pressControl('One hour later');
+  await pressControl('Save');
 
   expect(screen.getByText(/Start and end can’t be the same/)).toBeOnTheScreen();
   expect(app.state.settings.quietHours).toEqual({ startMinute: 360, endMinute: 420 });
@@ -116,19 +117,19 @@ test('refuses equal times with a message', async () => {
 test('switching quiet hours off and on keeps the times', async () => {
   const app = await renderRefreshSettings({ quietHours: { startMinute: 60, endMinute: 300 } });
 
-  await pressControl('switch', 'Pause updates every day');
-  await pressControl('switch', 'Pause updates every day');
+  await pressControl('Pause updates every day', 'switch');
+  await pressControl('Pause updates every day', 'switch');
 
   expect(app.state.settings.quietHours).toEqual({ startMinute: 60, endMinute: 300 });
 });
 
 test('a failed write keeps the time sheet open with an error', async () => {
   const app = await renderRefreshSettings({ quietHours: OVERNIGHT_QUIET_HOURS });
-  await pressControl('button', 'From');
-  await pressControl('button', 'One hour earlier');
+  await pressControl('From');
+  await pressControl('One hour earlier');
   app.device.storage.isWriteFailing = true;
 
-  await pressControl('button', 'Save');
+  await pressControl('Save');
 
   expect(screen.getByText('22')).toBeOnTheScreen();
   expect(screen.getAllByText(/Couldn’t save/)).not.toHaveLength(0);

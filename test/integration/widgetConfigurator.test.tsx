@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import ConfiguratorRoot from '../../mobile/src/app/ConfiguratorRoot';
 import { buildPairRef } from '../fixtures/pairs';
 import { getWidgetText, placeConfiguredWidget } from '../placedWidgets';
-import { advanceTime } from '../renderApp';
+import { advanceTime, pressControl } from '../renderApp';
 import { startTestApp, TestApp } from '../TestApp';
 
 jest.useFakeTimers();
@@ -25,19 +25,14 @@ async function startEditing(app, widgetId) {
   await renderConfigurator(app, widgetId);
 }
 
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
-
 async function openLookTab(style = 'standard') {
   const app = await startPlacement(await startTestApp(), style);
-  await pressControl('tab', 'Look');
+  await pressControl('Look', 'tab');
   return app;
 }
 
 async function saveConfig(app) {
-  await pressControl('button', 'Save widget');
+  await pressControl('Save widget');
   return app.state.widgets.configs.at(-1);
 }
 
@@ -73,7 +68,7 @@ describe('a placement', () => {
     await startPlacement(app);
     app.markets.binance.error = null;
 
-    await pressControl('button', 'Try again');
+    await pressControl('Try again');
 
     expect((await saveConfig(app)).pairs).toEqual([buildPairRef()]);
   });
@@ -82,7 +77,7 @@ describe('a placement', () => {
     const app = await startPlacement(await startTestApp());
     app.markets.okx.failRequests('regionBlocked');
 
-    await pressControl('radio', 'OKX');
+    await pressControl('OKX', 'radio');
 
     expect(screen.getByText(/OKX isn.t available in your region/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save widget' })).toBeDisabled();
@@ -108,7 +103,7 @@ describe('a placement', () => {
 
   test('asks before back discards a change', async () => {
     const app = await openLookTab();
-    await pressControl('radio', 'Neon');
+    await pressControl('Neon', 'radio');
 
     await act(async () => app.device.backButton.pressBack());
 
@@ -117,10 +112,10 @@ describe('a placement', () => {
 
   test('leaves no config or photo when it is discarded', async () => {
     const app = await openLookTab();
-    await pressControl('radio', 'Photo');
+    await pressControl('Photo', 'radio');
 
-    await pressControl('button', 'Close');
-    await pressControl('button', 'Discard');
+    await pressControl('Close');
+    await pressControl('Discard');
     screen.unmount();
     await advanceTime();
 
@@ -135,7 +130,7 @@ describe('editing', () => {
     app.markets.binance.failRequests();
     await startEditing(app, await placeConfiguredWidget(app));
 
-    await pressControl('radio', 'EUR');
+    await pressControl('EUR', 'radio');
 
     expect((await saveConfig(app)).baseCurrency).toBe('EUR');
   });
@@ -157,7 +152,7 @@ describe('editing', () => {
     const appearance = { photoFileName: 'missing.jpg' };
     await startEditing(app, await placeConfiguredWidget(app, { appearance }));
 
-    await pressControl('tab', 'Look');
+    await pressControl('Look', 'tab');
 
     expect(screen.getByText(/photo is no longer on your device/)).toBeOnTheScreen();
   });
@@ -176,9 +171,9 @@ describe('editing', () => {
 describe('the Style and Data tabs', () => {
   test('carry the coins over to another exchange', async () => {
     const app = await startPlacement(await startTestApp(), 'multiCoin');
-    await pressControl('button', 'Remove BTC/USDT');
+    await pressControl('Remove BTC/USDT');
 
-    await pressControl('radio', 'OKX');
+    await pressControl('OKX', 'radio');
 
     expect((await saveConfig(app)).pairs).toEqual([
       buildPairRef({ exchange: 'okx', base: 'ETH' }),
@@ -188,11 +183,11 @@ describe('the Style and Data tabs', () => {
 
   test('keep the pairs after a single-pair style was tried', async () => {
     const app = await startPlacement(await startTestApp(), 'multiCoin');
-    await pressControl('button', 'Move SOL/USDT up');
-    await pressControl('tab', 'Style');
+    await pressControl('Move SOL/USDT up');
+    await pressControl('Style', 'tab');
 
-    await pressControl('radio', 'Compact');
-    await pressControl('radio', 'Multi-coin');
+    await pressControl('Compact', 'radio');
+    await pressControl('Multi-coin', 'radio');
 
     expect((await saveConfig(app)).pairs.map(pair => pair.base)).toEqual(['BTC', 'SOL', 'ETH']);
   });
@@ -200,8 +195,8 @@ describe('the Style and Data tabs', () => {
   test('refuse a duplicate pair', async () => {
     await startPlacement(await startTestApp(), 'multiCoin');
 
-    await pressControl('button', 'Add a pair');
-    await pressControl('button', 'ETH/USDT');
+    await pressControl('Add a pair');
+    await pressControl('ETH/USDT');
 
     expect(screen.getByText('ETH/USDT is already in this widget')).toBeOnTheScreen();
   });
@@ -209,7 +204,7 @@ describe('the Style and Data tabs', () => {
   test('keep at least two pairs in a multiCoin widget', async () => {
     await startPlacement(await startTestApp(), 'multiCoin');
 
-    await pressControl('button', 'Remove BTC/USDT');
+    await pressControl('Remove BTC/USDT');
 
     expect(screen.getByRole('button', { name: 'Remove ETH/USDT' })).toBeDisabled();
   });
@@ -248,7 +243,7 @@ describe('the Look tab', () => {
 
   test('applies a hex colour as it is typed', async () => {
     const app = await openLookTab();
-    await pressControl('button', 'Custom background color');
+    await pressControl('Custom background color');
 
     await enterText('Hex color', '#AbCdEf ');
 
@@ -257,7 +252,7 @@ describe('the Look tab', () => {
 
   test('keeps the previous colour for an invalid hex value', async () => {
     const app = await openLookTab();
-    await pressControl('button', 'Custom background color');
+    await pressControl('Custom background color');
 
     await enterText('Hex color', '123');
     await enterText('Hex color', '123z');
@@ -268,7 +263,7 @@ describe('the Look tab', () => {
 
   test('keeps a hue that was chosen while the colour was grey', async () => {
     const app = await openLookTab();
-    await pressControl('button', 'Custom background color');
+    await pressControl('Custom background color');
     await enterText('Hex color', '#C8C8C8');
 
     fireEvent(screen.getByLabelText('Hue'), 'valueChange', 240);
@@ -281,9 +276,9 @@ describe('the Look tab', () => {
 
   test('gives a clear widget a light colour for dark text', async () => {
     const app = await openLookTab();
-    await pressControl('radio', 'Clear');
+    await pressControl('Clear', 'radio');
 
-    await pressControl('switch', /Dark text/);
+    await pressControl(/Dark text/, 'switch');
 
     expect((await saveConfig(app)).appearance).toMatchObject({ bgColor: '#FAFAF7', opacity: 0 });
   });
@@ -291,18 +286,18 @@ describe('the Look tab', () => {
   test('crops the photo to the ratio of the widget', async () => {
     const app = await openLookTab('large');
 
-    await pressControl('radio', 'Photo');
+    await pressControl('Photo', 'radio');
 
     expect(app.device.photoPicker.requestedAspectRatios).toEqual([356 / 256]);
   });
 
   test.each(['cancelled', 'failed'])('keeps the photo after a %s pick', async outcome => {
     const app = await openLookTab();
-    await pressControl('radio', 'Photo');
+    await pressControl('Photo', 'radio');
     const [fileName] = app.device.photoPicker.fileNames;
     app.device.photoPicker.outcome = outcome;
 
-    await pressControl('button', 'Change photo');
+    await pressControl('Change photo');
 
     expect((await saveConfig(app)).appearance.photoFileName).toBe(fileName);
   });
@@ -311,19 +306,19 @@ describe('the Look tab', () => {
     const app = await startTestApp();
     await placeConfiguredWidget(app, { title: 'Savings', appearance: { cornerRadius: 3 } });
     await startPlacement(app);
-    await pressControl('tab', 'Look');
+    await pressControl('Look', 'tab');
 
-    await pressControl('button', 'Copy the look of another widget');
-    await pressControl('button', /Savings/);
+    await pressControl('Copy the look of another widget');
+    await pressControl(/Savings/);
 
     expect(await saveConfig(app)).toMatchObject({ title: '', appearance: { cornerRadius: 3 } });
   });
 
   test('resets to the default appearance of the style', async () => {
     const app = await openLookTab();
-    await pressControl('radio', 'Neon');
+    await pressControl('Neon', 'radio');
 
-    await pressControl('button', 'Reset look');
+    await pressControl('Reset look');
 
     expect((await saveConfig(app)).appearance.neonGlow).toBe(false);
   });
@@ -331,8 +326,8 @@ describe('the Look tab', () => {
 
 test('the Refresh tab saves the global refresh mode together with the widget', async () => {
   const app = await startPlacement(await startTestApp());
-  await pressControl('tab', 'Refresh');
-  await pressControl('radio', /Aggressive/);
+  await pressControl('Refresh', 'tab');
+  await pressControl(/Aggressive/, 'radio');
 
   await saveConfig(app);
 
