@@ -22,13 +22,14 @@ const SAMPLE_TOKENS: { exchange: ExchangeId; coin: string; ageHours: number }[] 
 export function createSampleListings(environment: DevEnvironment): Promise<Listing[]> {
   return Promise.all(
     SAMPLE_TOKENS.map(async ({ exchange, coin, ageHours }) => {
-      await callSimulatorControl(environment.simulatorUrl, 'listToken', exchange, coin);
+      const ageMs = ageHours * HOUR_MS;
+      await callSimulatorControl(environment.simulatorUrl, 'listToken', exchange, coin, ageMs);
       const symbols = await environment.upstreams.marketSources[exchange].fetchSymbols();
       const symbolInfo = findDollarSymbol(exchange, symbols, coin);
       if (!symbolInfo) {
         throw new Error(`The simulator has no dollar pair for ${coin} on ${exchange}`);
       }
-      const listedAt = new Date(environment.getTime() - ageHours * HOUR_MS).toISOString();
+      const listedAt = new Date(environment.getTime() - ageMs).toISOString();
       return { ...extractPairRef({ exchange, ...symbolInfo }), listedAt };
     }),
   );

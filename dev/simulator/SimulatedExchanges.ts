@@ -69,8 +69,8 @@ export class SimulatedExchanges implements SimulatorControls {
     this.failures.set(exchange, failure);
   }
 
-  listToken(exchange: ExchangeId, coin: string): void {
-    this.getMarket(exchange).listToken(coin);
+  listToken(exchange: ExchangeId, coin: string, ageMs?: number): void {
+    this.getMarket(exchange).listToken(coin, ageMs);
   }
 
   delistToken(exchange: ExchangeId, coin: string): void {

@@ -17,8 +17,8 @@ export interface SimulatorControls {
   /** The exchanges' clock is `Date.now() + offsetMs`. */
   setClockOffset(offsetMs: number): void;
   setFailure(exchange: ExchangeId, failure: SimulatedFailure | null): void;
-  /** Starts or resumes trading `coin` against the exchange's main dollar quote. */
-  listToken(exchange: ExchangeId, coin: string): void;
+  /** Starts or resumes trading `coin` against the exchange's main dollar quote, `ageMs` ago. */
+  listToken(exchange: ExchangeId, coin: string, ageMs?: number): void;
   delistToken(exchange: ExchangeId, coin: string): void;
 }
 

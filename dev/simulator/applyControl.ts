@@ -6,6 +6,7 @@ const coinSchema = z.string().regex(/^[\p{L}\p{N}]+$/u);
 const priceParametersSchema = z.tuple([coinSchema, z.number().positive().nullable()]);
 const clockParametersSchema = z.tuple([z.number()]);
 const failureParametersSchema = z.tuple([exchangeIdSchema, z.enum(SIMULATED_FAILURES).nullable()]);
+const listingParametersSchema = z.tuple([exchangeIdSchema, coinSchema, z.number().optional()]);
 const tokenParametersSchema = z.tuple([exchangeIdSchema, coinSchema]);
 
 /** Executes `POST /control/<name>`. Throws when `name` or `parameters` is invalid. */
@@ -18,7 +19,7 @@ export function applyControl(controls: SimulatorControls, name: string, paramete
     case 'setFailure':
       return controls.setFailure(...failureParametersSchema.parse(parameters));
     case 'listToken':
-      return controls.listToken(...tokenParametersSchema.parse(parameters));
+      return controls.listToken(...listingParametersSchema.parse(parameters));
     case 'delistToken':
       return controls.delistToken(...tokenParametersSchema.parse(parameters));
     default:

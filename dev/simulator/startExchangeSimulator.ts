@@ -124,7 +124,7 @@ export async function startExchangeSimulator({
     setPrice: (coin, usdPrice) => exchanges.setPrice(coin, usdPrice),
     setClockOffset: offsetMs => exchanges.setClockOffset(offsetMs),
     setFailure: (exchange, failure) => exchanges.setFailure(exchange, failure),
-    listToken: (exchange, coin) => exchanges.listToken(exchange, coin),
+    listToken: (exchange, coin, ageMs) => exchanges.listToken(exchange, coin, ageMs),
     delistToken: (exchange, coin) => exchanges.delistToken(exchange, coin),
     getRequestLog: () => [...requestLog],
     clearRequestLog() {

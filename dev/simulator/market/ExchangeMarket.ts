@@ -83,10 +83,10 @@ export class ExchangeMarket {
     return instrument?.delistedAt === null ? instrument : undefined;
   }
 
-  listToken(coin: string): void {
+  listToken(coin: string, ageMs = 0): void {
     const { mainQuote, formatSymbol } = this.catalog;
     if (!this.instruments.has(formatSymbol(coin, mainQuote))) {
-      this.addInstrument(coin, mainQuote, this.getTime());
+      this.addInstrument(coin, mainQuote, this.getTime() - ageMs);
     }
     this.setDelistingTime(coin, null);
   }
