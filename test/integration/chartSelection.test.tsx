@@ -128,3 +128,13 @@ test('ignores a slow link that a later link has replaced', async () => {
 
   expect(getPairButton()).toHaveTextContent(/BTC\/USDT/);
 });
+
+test('opens a pushed listing that the symbol list does not have yet', async () => {
+  const listing = { ...buildPairRef({ base: 'ZETA' }), listedAt: new Date().toISOString() };
+  await app.device.sendEvent({ type: 'pushReceived', payload: { listings: [listing] } });
+  await renderApp(app);
+
+  await openLink(app, 'goldwick://chart?exchange=binance&symbol=ZETAUSDT');
+
+  expect(getPairButton()).toHaveTextContent(/ZETA\/USDT/);
+});

@@ -24,10 +24,14 @@ export type ChartLinkFailure =
 
 type ChartLinkResult = { status: 'resolved'; pair: PairRef } | ChartLinkFailure;
 
-/** Also finds a delisted pair, which no symbol list contains. */
+/** Also finds a delisted or newly listed pair, which the cached symbol list lacks. */
 function selectKnownPair(state: RootState, link: ChartLink): PairRef | undefined {
   const pairId = getPairId(link);
-  const savedPairs = [...state.watchlist, ...state.alerts.map(alert => alert.pair)];
+  const savedPairs = [
+    ...state.watchlist,
+    ...state.listings.feed,
+    ...state.alerts.map(alert => alert.pair),
+  ];
   return state.prices.tickersById[pairId] ?? savedPairs.find(pair => getPairId(pair) === pairId);
 }
 
