@@ -130,3 +130,12 @@ test.describe('the ticker', () => {
     expect(await measureTickerShift(preview)).toBe(0);
   });
 });
+
+test('the feed shows a price in its last visible row', async ({ page, preview }) => {
+  await preview.openPage({ seed: 'sample' });
+  await page.getByRole('tab', { name: 'More' }).click();
+
+  await page.getByRole('button', { name: 'New listings', exact: true }).click();
+
+  await expect(page.getByRole('button', { name: /^QUILL/ })).toContainText('%');
+});

@@ -39,20 +39,21 @@ export default function PriceWithChange({
       </ThemedText>
     );
   }
-  if (lastPrice === undefined && !hasFetchFailed) {
-    return (
-      <View style={styles.inline}>
-        <Skeleton width={56} height={14} />
-        <Skeleton width={72} height={28} />
-      </View>
-    );
-  }
   const priceText = lastPrice === undefined ? '' : formatter.formatExact(lastPrice, priceDecimals);
   const requiredWidth =
     (ROW_WIDTH_WITHOUT_PRICE + Math.max(priceText.length, 9) * DIGIT_WIDTH) * fontScale;
   const isInline = requiredWidth + reservedWidth <= width;
+  const layoutStyle = isInline ? styles.inline : styles.stacked;
+  if (lastPrice === undefined && !hasFetchFailed) {
+    return (
+      <View style={layoutStyle}>
+        <Skeleton width={56} height={14} />
+        <Skeleton width={72} height={isInline ? 28 : 22} />
+      </View>
+    );
+  }
   return (
-    <View style={isInline ? styles.inline : styles.stacked}>
+    <View style={layoutStyle}>
       <ThemedText
         weight="medium"
         color={isStale ? 'textSecondary' : 'textPrimary'}
@@ -73,6 +74,6 @@ export default function PriceWithChange({
 
 const styles = StyleSheet.create({
   inline: { alignItems: 'center', flexDirection: 'row', gap: space.x2 },
-  stacked: { alignItems: 'flex-end', paddingVertical: space.x1 },
+  stacked: { alignItems: 'flex-end', gap: 2, paddingVertical: space.x1 },
   price: { minWidth: 8 * DIGIT_WIDTH },
 });
