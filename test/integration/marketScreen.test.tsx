@@ -58,6 +58,18 @@ describe('the watchlist', () => {
     expect(screen.getByText('All prices stale since 14:32')).toBeOnTheScreen();
   });
 
+  test('keeps the stale time when another pair has never had a price', async () => {
+    await renderApp(app);
+    app.markets.binance.failRequests();
+
+    await act(() =>
+      app.saveChange(replaceWatchlist([buildPairRef(), buildPairRef({ base: 'SOL' })])),
+    );
+    await advanceTime(5000);
+
+    expect(screen.getByText('Binance prices stale since 14:32')).toBeOnTheScreen();
+  });
+
   test('flags a delisted pair', async () => {
     app.markets.binance.tickers.delete('ETHUSDT');
 

@@ -18,17 +18,25 @@ type PriceStatus =
 /** Returns the one most relevant reason why the prices of `pairs` are not live. */
 export function selectPriceStatus(state: RootState, pairs: PairRef[], now: number): PriceStatus {
   const staleTickers = [];
+  const failures = [];
   for (const pair of pairs) {
     const priceState = selectPriceState(state, pair);
     const status = state.exchangeStatus[pair.exchange];
     const errorKind = isRateLimited(status, now) ? 'rateLimited' : status.failure?.kind;
     const hasNoPrice = !priceState.ticker && !priceState.isUnavailable;
     if (errorKind && (errorKind === 'regionBlocked' || hasNoPrice)) {
-      return { kind: 'failed', exchange: pair.exchange, errorKind };
+      failures.push({ exchange: pair.exchange, errorKind });
     }
     if (priceState.ticker && isPriceStale(priceState, now)) {
       staleTickers.push(priceState.ticker);
     }
+  }
+  // The age of the displayed prices matters more than a missing one, unless the user must act.
+  const failure = failures.find(
+    ({ errorKind }) => errorKind === 'regionBlocked' || staleTickers.length === 0,
+  );
+  if (failure) {
+    return { kind: 'failed', ...failure };
   }
   const pausedUntil = selectPausedUntil(state, now);
   if (pausedUntil !== null) {
